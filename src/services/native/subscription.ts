@@ -1,0 +1,2 @@
+/** Removes the listener that an `on…` method added. */
+export type Unsubscribe = () => void;
