@@ -1,5 +1,4 @@
 module.exports = {
-  arrowParens: 'avoid',
+  printWidth: 110,
   singleQuote: true,
-  trailingComma: 'all',
 };
