@@ -18,6 +18,7 @@ import type { MediaPicker } from './mediaPicker';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { PushService } from './push';
+import type { RealtimeMedia } from './realtimeMedia';
 import type { Sharing } from './share';
 import type { SoundPlayer } from './sound';
 import type { KeyValueStorage } from './storage';
@@ -43,6 +44,7 @@ export interface Adapters {
   network: Network;
   permissions: Permissions;
   push: PushService;
+  realtimeMedia: RealtimeMedia;
   share: Sharing;
   sound: SoundPlayer;
   storage: KeyValueStorage;

@@ -18,8 +18,7 @@ export interface StoreUnavailable {
   status: 'unavailable';
 }
 
-export type ProductsResult =
-  { status: 'available'; products: StoreProduct[] } | StoreUnavailable;
+export type ProductsResult = { status: 'available'; products: StoreProduct[] } | StoreUnavailable;
 
 export type PurchaseResult =
   | { status: 'purchased'; transaction: StoreTransaction }
@@ -27,9 +26,7 @@ export type PurchaseResult =
   | StoreUnavailable;
 
 export type RestoreResult =
-  | { status: 'restored'; transactions: StoreTransaction[] }
-  | { status: 'cancelled' }
-  | StoreUnavailable;
+  { status: 'restored'; transactions: StoreTransaction[] } | { status: 'cancelled' } | StoreUnavailable;
 
 export interface Billing {
   getProducts(productIds: readonly string[]): Promise<ProductsResult>;
@@ -44,7 +41,5 @@ export interface Billing {
    * outside `purchase`: renewals and approved pending purchases. The same
    * transaction can be reported more than once.
    */
-  onUnfinishedTransaction(
-    listener: (transaction: StoreTransaction) => void,
-  ): Unsubscribe;
+  onUnfinishedTransaction(listener: (transaction: StoreTransaction) => void): Unsubscribe;
 }

@@ -25,9 +25,5 @@ export interface Files {
    */
   downloadAndShare(request: DownloadRequest): Promise<void>;
   /** Appends `file` as a multipart part; the phone streams it from disk. */
-  appendToForm(
-    form: FormData,
-    fieldName: string,
-    file: LocalFile,
-  ): Promise<void>;
+  appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
 }

@@ -1,5 +1,4 @@
-export type HapticEffect =
-  'selection' | 'light' | 'medium' | 'heavy' | 'success' | 'warning' | 'error';
+export type HapticEffect = 'selection' | 'light' | 'medium' | 'heavy' | 'success' | 'warning' | 'error';
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;

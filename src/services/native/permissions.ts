@@ -1,5 +1,4 @@
-export type PermissionName =
-  'camera' | 'microphone' | 'photos' | 'notifications' | 'location';
+export type PermissionName = 'camera' | 'microphone' | 'photos' | 'notifications' | 'location';
 
 /** `undetermined`: the system may still prompt. `denied`: only Settings can grant it. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
