@@ -16,6 +16,9 @@ export interface TextProps extends NativeTextProps {
 
 export const MAX_FONT_SCALE = 2;
 
+/** Tajawal sits high in its line; this centres it beside icons and in pills. */
+const BASELINE_SHIFT_EM = 0.11;
+
 const IsNestedTextContext = createContext(false);
 
 /** The app's only text component. A nested `Text` inherits whatever it does not set. */
@@ -43,6 +46,11 @@ export function Text({
       fontFamily: fonts[metrics.weight],
       fontSize: metrics.fontSize * textScale,
       lineHeight: metrics.lineHeight * textScale,
+    });
+  }
+  if (!isNested && weight !== 'calligraphy') {
+    styles.push({
+      transform: [{ translateY: Math.round(typography[variant ?? 'body'].fontSize * BASELINE_SHIFT_EM) }],
     });
   }
   if (weight) {

@@ -10,6 +10,7 @@ export default {
     delete: 'حذف',
     done: 'تم',
     edit: 'تعديل',
+    loadMore: 'عرض المزيد',
     more: 'خيارات أخرى',
     openSettings: 'افتح الإعدادات',
     retry: 'أعد المحاولة',
@@ -33,6 +34,8 @@ export default {
     offlineTitle: 'لا يوجد اتصال بالإنترنت',
     offlineCached: 'نعرض لك آخر ما حُفظ في جهازك',
     offlineMessage: 'تأكد من اتصالك ثم أعد المحاولة.',
+    refreshFailed: 'تعذّر التحديث',
+    offlineWriting: 'تقدر تكمل الكتابة، والإرسال يرجع مع الاتصال',
     nextPageError: 'تعذّر تحميل المزيد',
   },
   validation: {

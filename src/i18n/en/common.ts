@@ -10,6 +10,7 @@ export default {
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
+    loadMore: 'Show more',
     more: 'More options',
     openSettings: 'Open settings',
     retry: 'Try again',
@@ -33,6 +34,8 @@ export default {
     offlineTitle: 'No internet connection',
     offlineCached: 'Showing what was last saved on your phone',
     offlineMessage: 'Check your connection and try again.',
+    refreshFailed: 'Could not refresh',
+    offlineWriting: 'You can keep typing and send once you are back online',
     nextPageError: 'Could not load more',
   },
   validation: {

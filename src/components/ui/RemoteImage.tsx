@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Image } from 'react-native';
+import { useAdapters } from '../../services/native/AdaptersProvider';
+
+interface RemoteImageProps extends Omit<ComponentProps<typeof Image>, 'source'> {
+  /** A file URL from the API, which may be relative to the server, or a local URI. */
+  url: string;
+}
+
+export function RemoteImage({ url, ...imageProps }: RemoteImageProps): ReactElement {
+  const { config } = useAdapters();
+  const uri = url.startsWith('/') ? config.serverUrl + url : url;
+  return <Image accessibilityIgnoresInvertColors {...imageProps} source={{ uri }} />;
+}
