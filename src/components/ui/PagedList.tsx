@@ -54,9 +54,7 @@ export function PagedList<Item>({
   const refreshControl = useRefreshControl(onRefresh);
   const loadedItems = getAvailableData(query);
   // A row whose rank changed between two requests can arrive in both pages.
-  const items = [
-    ...new Map(pages?.flatMap((page) => page.items).map((item) => [getKey(item), item])).values(),
-  ];
+  const items = [...new Map(loadedItems?.map((item) => [getKey(item), item])).values()];
 
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
