@@ -1,0 +1,1 @@
+DROP TABLE idempotency_keys, file_deletions, schedules, channel_presence, server_processes, pending_events;
