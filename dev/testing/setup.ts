@@ -1,4 +1,5 @@
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -8,5 +9,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query's garbage collection timers last a day, and must not keep the Jest process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => Object(setTimeout(callback, delayMs)).unref(),
+  clearTimeout: (timer: number | undefined) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => Object(setInterval(callback, delayMs)).unref(),
+  clearInterval: (timer: number | undefined) => clearInterval(timer),
+});
 
 beforeEach(clearAllMockStorages);

@@ -1,0 +1,21 @@
+export default {
+  errors: {
+    unknown: 'Something went wrong. Please try again.',
+    network_unavailable: 'Could not connect. Check your internet and try again.',
+    timeout: 'That took too long. Please try again.',
+    invalid_request: 'Some details are not valid. Check them and try again.',
+    unauthenticated: 'Your session has ended. Please sign in again.',
+    forbidden: 'You are not allowed to do that.',
+    not_found: 'This is no longer available.',
+    request_too_large: 'That is larger than allowed.',
+    rate_limited: 'Too many attempts. Wait a moment and try again.',
+    internal_error: 'Something went wrong on our side. Try again shortly.',
+    service_unavailable: 'The service is paused. Try again shortly.',
+    idempotency_key_reused: 'This was already sent.',
+    text_required: 'Write something first.',
+    text_too_short: 'The text is too short.',
+    text_too_long: 'The text is too long.',
+    not_joined: 'The connection dropped. Wait a moment and try again.',
+    blocked_word: 'The text contains a word that is not allowed. Edit it and try again.',
+  },
+};

@@ -1,0 +1,2 @@
+// Every export of this file is one feature's FeatureRoutes.
+export {};

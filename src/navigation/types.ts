@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { Schemas } from '../services/api/types';
+
+export type TabParamList = {
+  Home: undefined;
+  Live: undefined;
+  Rooms: undefined;
+  Reels: undefined;
+  More: undefined;
+};
+
+/** The params of each stack screen. A feature's routes file adds its own by declaration merging. */
+export interface ScreenParams {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+}
+
+export type ScreenName = keyof ScreenParams;
+export type StackParamList = { [Name in ScreenName]: ScreenParams[Name] };
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
+
+/** What a notification, a search result or a report points at. */
+export interface Target {
+  targetType: string;
+  targetId: string;
+  /** The part of the target to show, such as a reply. */
+  itemId?: string;
+}
+
+export interface ScreenDefinition<Name extends ScreenName> {
+  /** Called on first use. Metro inlines imports, so the screen's module loads only then. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
+  /** The link path that opens the screen, such as `news/:newsId`. Query parameters become params too. */
+  path?: string;
+  options?: NativeStackNavigationOptions;
+}
+
+export interface FeatureRoutes {
+  screens: { [Name in ScreenName]?: ScreenDefinition<Name> };
+  /** Returns the link path of each target type that the feature owns. */
+  targets?: { [Type in Schemas['TargetType']]?: (target: Target) => string };
+  /** Mounted above every screen for an active member's whole session. One may render nothing. */
+  overlays?: ComponentType[];
+}
