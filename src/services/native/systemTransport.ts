@@ -16,7 +16,7 @@ function createResponse(request: XMLHttpRequest): Response {
   });
 }
 
-function uploadForm({ url, headers, form, signal, onProgress }: UploadRequest): Promise<Response> {
+function uploadForm({ method, url, headers, form, signal, onProgress }: UploadRequest): Promise<Response> {
   return new Promise((resolve, reject) => {
     if (signal?.aborted) {
       reject(createAbortError(url));
@@ -24,7 +24,7 @@ function uploadForm({ url, headers, form, signal, onProgress }: UploadRequest): 
     }
     const request = new XMLHttpRequest();
     const rejectAsNetworkFailure = (): void => reject(new TypeError(`network request to ${url} failed`));
-    request.open('POST', url);
+    request.open(method, url);
     for (const [name, value] of Object.entries(headers)) {
       request.setRequestHeader(name, value);
     }

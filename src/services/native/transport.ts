@@ -9,6 +9,7 @@ export interface Socket {
 }
 
 export interface UploadRequest {
+  method: 'POST' | 'PUT';
   url: string;
   headers: Record<string, string>;
   form: FormData;
@@ -20,7 +21,7 @@ export interface UploadRequest {
 export interface Transport {
   fetch(request: Request): Promise<Response>;
   /**
-   * POSTs a multipart form and reports progress, which `fetch` cannot.
+   * Sends a multipart form and reports progress, which `fetch` cannot.
    * Rejects as `fetch` does: with a TypeError on a network failure, and with
    * an error named AbortError when `signal` aborts.
    */
