@@ -6,9 +6,9 @@ import { onSessionEnd } from '../store/session';
 import type { Target } from './types';
 
 /** Separates the app's links from API routes when both share an origin. */
-const LINK_PATH_PREFIX = '/open/';
-const APP_URL = /^ezwa:\/\/(?:open\/)?(.*)$/i;
-const WEB_URL = /^https?:\/\/[^/]+\/open\/(.*)$/i;
+const LINK_PATH_PREFIX = '/app/';
+const APP_URL = /^ezwa:\/\/(.*)$/i;
+const WEB_URL = /^https?:\/\/[^/]+\/app\/(.*)$/i;
 
 export type Destination = { path: string } | { target: Target };
 
