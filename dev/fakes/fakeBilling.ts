@@ -31,7 +31,7 @@ export interface FakeBilling extends Billing {
 function createTransaction(productId: string, userId: string): StoreTransaction {
   const transactionId = createUuid();
   const receipt = JSON.stringify({ transactionId, productId, appAccountToken: userId });
-  return { store: 'apple', transactionId, productId, receipt };
+  return { store: 'app_store', transactionId, productId, receipt };
 }
 
 function isSubscription({ transaction }: StoredPurchase): boolean {

@@ -7,7 +7,7 @@ export interface StoreProduct {
 }
 
 export interface StoreTransaction {
-  store: 'apple' | 'google';
+  store: 'app_store' | 'google_play';
   transactionId: string;
   productId: string;
   /** What the server verifies: Apple's signed transaction, or a Play purchase token. */

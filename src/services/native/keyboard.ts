@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 
 export interface KeyboardAvoidingViewProps extends ViewProps {
@@ -13,7 +13,7 @@ export interface KeyboardAwareScrollViewProps extends ScrollViewProps {
 
 export interface KeyboardComponents {
   /** Mounted once, above every screen. */
-  Provider: ComponentType<PropsWithChildren>;
+  Provider: ComponentType<{ children: ReactNode }>;
   /** Pads its bottom by the keyboard's overlap: for composers and sheets. */
   AvoidingView: ComponentType<KeyboardAvoidingViewProps>;
   /** Scrolls the focused input into view: for forms. */

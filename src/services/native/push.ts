@@ -23,6 +23,8 @@ export interface LocalNotification {
 
 export interface PushService {
   /**
+   * Call once the `notifications` permission is granted.
+   *
    * Returns the device token to send to the server. Returns null where remote
    * push does not exist (Android), and the app calls `showLocalNotification`
    * for notifications that arrive on its own socket.

@@ -1,0 +1,17 @@
+import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+
+import type { HapticEffect, Haptics } from '../haptics';
+
+const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
+  selection: HapticFeedbackTypes.selection,
+  light: HapticFeedbackTypes.impactLight,
+  medium: HapticFeedbackTypes.impactMedium,
+  heavy: HapticFeedbackTypes.impactHeavy,
+  success: HapticFeedbackTypes.notificationSuccess,
+  warning: HapticFeedbackTypes.notificationWarning,
+  error: HapticFeedbackTypes.notificationError,
+};
+
+export const haptics: Haptics = {
+  playEffect: (effect) => trigger(FEEDBACK_TYPES[effect]),
+};
