@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Ezwa</string>
+    <string name="app_name">عِزوة</string>
 </resources>
