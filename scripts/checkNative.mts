@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
+/** Ships an `android` directory that holds no native module. */
+const IOS_ONLY_PACKAGE = '@react-native-community/push-notification-ios';
 
 interface AutolinkingConfig {
   dependencies: Record<string, { platforms: { ios: unknown; android: unknown } } | undefined>;
@@ -39,7 +41,7 @@ function checkAutolinking(): string[] {
     if (readdirSync(directory).some((file) => file.endsWith('.podspec')) && !platforms?.ios) {
       problems.push(`${name} has a podspec but is not autolinked on iOS`);
     }
-    if (existsSync(`${directory}/android/build.gradle`) && !platforms?.android) {
+    if (name !== IOS_ONLY_PACKAGE && existsSync(`${directory}/android/build.gradle`) && !platforms?.android) {
       problems.push(`${name} has a Gradle module but is not autolinked on Android`);
     }
   }
