@@ -1,9 +1,5 @@
-/**
- * @format
- */
+import { App } from './src/App';
+import { registerPhoneApp } from './src/registerPhoneApp';
+import { createPhoneAdapters } from './src/services/native/phone/createPhoneAdapters';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerPhoneApp(App, createPhoneAdapters);
