@@ -69,6 +69,12 @@ export function formatHijriDate(date: IsoDate, { hasYear = false } = {}): string
   return hasYear ? `${day} ${monthName} ${i18n.t('time.hijriYear', { year })}` : `${day} ${monthName}`;
 }
 
+/** Formats as "شعبان 1448هـ". */
+export function formatHijriMonth(date: IsoDate): string {
+  const { monthName, year } = getHijriParts(date);
+  return `${monthName} ${i18n.t('time.hijriYear', { year })}`;
+}
+
 /** Formats as "11 يناير", or "11 يناير 2027" with the year. */
 export function formatGregorianDate(date: IsoDate, { hasYear = false } = {}): string {
   const { day, monthName, year } = getGregorianParts(date);

@@ -52,3 +52,25 @@ export function getInitials(name: string): string[] {
 export function joinDetails(parts: readonly (string | undefined | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins lines into paragraphs, skipping the lines and paragraphs that are empty. */
+export function joinParagraphs(paragraphs: readonly (readonly (string | undefined)[])[]): string {
+  return paragraphs
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Shortens `text` to at most `maxLength` graphemes, the ellipsis included. */
+export function truncateText(text: string, maxLength: number): string {
+  const graphemes = [...splitGraphemes(text)];
+  return graphemes.length <= maxLength ? text : `${graphemes.slice(0, maxLength - 1).join('')}…`;
+}
+
+const COMPOUND_NAME_PREFIXES: ReadonlySet<string> = new Set(['أبو', 'ابو', 'أم', 'ام', 'عبد', 'abu', 'umm']);
+
+/** Returns the first word of a name, or the first two of a compound such as أبو مشعل. */
+export function getGivenName(name: string): string {
+  const words = cleanText(name).split(/\s+/);
+  return words.slice(0, COMPOUND_NAME_PREFIXES.has(words[0]?.toLowerCase() ?? '') ? 2 : 1).join(' ');
+}

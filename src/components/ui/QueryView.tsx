@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isNotFoundError } from '../../services/api/ApiError';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { OfflineBanner } from './OfflineBanner';
@@ -13,10 +14,6 @@ export interface QueryState<Data> {
   error: unknown;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
-}
-
-function isNotFoundError(error: unknown): boolean {
-  return typeof error === 'object' && error !== null && 'status' in error && error.status === 404;
 }
 
 interface QueryPlaceholderProps {

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Image } from 'react-native';
-import { useAdapters } from '../../services/native/AdaptersProvider';
+import { useFileUrl } from '../../services/api/useFileUrl';
 
 interface RemoteImageProps extends Omit<ComponentProps<typeof Image>, 'source'> {
   /** A file URL from the API, which may be relative to the server, or a local URI. */
@@ -8,7 +8,6 @@ interface RemoteImageProps extends Omit<ComponentProps<typeof Image>, 'source'> 
 }
 
 export function RemoteImage({ url, ...imageProps }: RemoteImageProps): ReactElement {
-  const { config } = useAdapters();
-  const uri = url.startsWith('/') ? config.serverUrl + url : url;
-  return <Image accessibilityIgnoresInvertColors {...imageProps} source={{ uri }} />;
+  const getFileUrl = useFileUrl();
+  return <Image accessibilityIgnoresInvertColors {...imageProps} source={{ uri: getFileUrl(url) }} />;
 }

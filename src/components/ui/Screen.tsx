@@ -4,7 +4,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../services/native/AdaptersProvider';
 import { useTheme } from '../../theme/theme';
 
-export interface ScreenProps {
+interface ScreenFrameProps {
   header?: ReactNode;
   /** Stays below the content and above the keyboard, such as a `BottomBar`. */
   footer?: ReactNode;
@@ -24,7 +24,7 @@ export function Screen({
   background = 'canvas',
   hasDarkHeader = false,
   isAvoidingKeyboard = true,
-}: ScreenProps): ReactElement {
+}: ScreenFrameProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { keyboard } = useAdapters();
   const isFocused = useIsFocused();

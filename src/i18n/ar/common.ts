@@ -112,6 +112,20 @@ export default {
     inDays_many: 'بعد {{count, number}} يومًا',
     inDays_other: 'بعد {{count, number}} يوم',
   },
+  afterPrayer: {
+    fajr: 'بعد الفجر',
+    dhuhr: 'بعد الظهر',
+    jumuah: 'بعد صلاة الجمعة',
+    asr: 'بعد العصر',
+    maghrib: 'بعد المغرب',
+    isha: 'بعد العشاء',
+  },
+  discard: {
+    title: 'تطلع بدون حفظ؟',
+    message: 'تعديلاتك ما انحفظت.',
+    confirm: 'تجاهل التعديلات',
+    cancel: 'كمّل التعديل',
+  },
   calendar: {
     weekdays: ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت'],
     gregorianMonths: [

@@ -72,6 +72,20 @@ export default {
     inDays_one: 'tomorrow',
     inDays_other: 'in {{count, number}} days',
   },
+  afterPrayer: {
+    fajr: 'After Fajr',
+    dhuhr: 'After Dhuhr',
+    jumuah: 'After Friday prayer',
+    asr: 'After Asr',
+    maghrib: 'After Maghrib',
+    isha: 'After Isha',
+  },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'Your changes are not saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   calendar: {
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
     gregorianMonths: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],

@@ -1,0 +1,22 @@
+export default {
+  greetings: {
+    morning: 'صباح الخير، {{name}}',
+    evening: 'مساء الخير، {{name}}',
+  },
+  empty: {
+    title: 'لا توجد منشورات بعد',
+    message: 'كن أول من يشارك ربعه خبرًا أو سالفة',
+  },
+  occasions: 'مناسبات قادمة',
+  noOtherNews: 'ما فيه أخبار ثانية',
+  reels: {
+    title: 'أحدث المقاطع',
+    emptyTitle: 'ما فيه مقاطع بعد',
+    emptyMessage: 'مقاطع ربعك تظهر هنا',
+  },
+  topics: {
+    title: 'من الساحة',
+    emptyTitle: 'الساحة هادية',
+    emptyMessage: 'النقاشات والأسئلة تظهر هنا',
+  },
+};

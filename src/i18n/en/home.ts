@@ -1,0 +1,22 @@
+export default {
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  empty: {
+    title: 'No posts yet — be the first',
+    message: 'Share some news or a story with your kin',
+  },
+  occasions: 'Upcoming occasions',
+  noOtherNews: 'No other news',
+  reels: {
+    title: 'Latest reels',
+    emptyTitle: 'No reels yet',
+    emptyMessage: 'Reels from your kin appear here',
+  },
+  topics: {
+    title: 'From the Square',
+    emptyTitle: 'The Square is quiet',
+    emptyMessage: 'Discussions and questions appear here',
+  },
+};

@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '../../components/ui/Icon';
+import { i18n } from '../../i18n/i18n';
+import type { ScreenName, ScreenParams } from '../../navigation/types';
+import type { TintName } from '../../theme/colors';
+import { OccasionQueue } from '../occasions/review/OccasionQueue';
+
+export interface AdminQueue {
+  /** The queue's key in the response of `GET /admin/queues`. */
+  name: string;
+  getLabel: () => string;
+  Queue: ComponentType;
+}
+
+export interface AdminTool {
+  icon: IconName;
+  tint: TintName;
+  getTitle: () => string;
+  getSubtitle: () => string;
+  screen: ScreenWithoutParams;
+}
+
+type ScreenWithoutParams = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never;
+}[ScreenName];
+
+/** The segments of the admin panel, in order. */
+export const ADMIN_QUEUES: readonly AdminQueue[] = [
+  { name: 'occasions', getLabel: () => i18n.t('title', { ns: 'occasions' }), Queue: OccasionQueue },
+];
+
+/** The rows of the admin tools screen, in order. */
+export const ADMIN_TOOLS: readonly AdminTool[] = [
+  {
+    icon: 'newspaper-variant-outline',
+    tint: 'blue',
+    getTitle: () => i18n.t('manageNews.title', { ns: 'admin' }),
+    getSubtitle: () => i18n.t('manageNews.subtitle', { ns: 'admin' }),
+    screen: 'NewsList',
+  },
+];
