@@ -1,4 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { TintName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
@@ -60,6 +61,8 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const label = [title, subtitle, value, count].filter(Boolean).join(t('listSeparator'));
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tint={isDestructive ? 'clay' : tint} size={40} />)}
@@ -87,6 +90,7 @@ export function MenuRow({
   }
   return (
     <Touchable
+      aria-label={trailing ? undefined : label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.row, isDisabled && styles.disabled]}
