@@ -1388,6 +1388,7 @@ components:
       type: string
       enum:
         - user
+        - news
         - occasion
         - threadMessage
     ReportReason:

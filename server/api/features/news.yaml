@@ -68,6 +68,8 @@ components:
       enum: [not_a_condolence]
     TargetType:
       enum: [news]
+    ReportTargetType:
+      enum: [news]
     ServerEvents:
       properties:
         news.changed: { $ref: '#/components/schemas/ResourceReference' }

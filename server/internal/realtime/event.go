@@ -146,3 +146,12 @@ type serverMessage struct {
 	Code    api.ErrorCode `json:"code,omitempty"`
 	Detail  string        `json:"detail,omitempty"`
 }
+
+// NewChangeEvents tells each channel that the resource with the given id must be fetched again.
+func NewChangeEvents(eventType string, id uuid.UUID, channels ...Channel) []Event {
+	events := make([]Event, len(channels))
+	for index, channel := range channels {
+		events[index] = Event{Channel: channel, Type: eventType, Payload: api.ResourceReference{ID: id}}
+	}
+	return events
+}

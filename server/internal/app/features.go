@@ -1,0 +1,77 @@
+package app
+
+import (
+	"ezwa/server/internal/account"
+	"ezwa/server/internal/apple"
+	"ezwa/server/internal/home"
+	"ezwa/server/internal/inbox"
+	"ezwa/server/internal/media"
+	"ezwa/server/internal/moderation"
+	"ezwa/server/internal/news"
+	"ezwa/server/internal/notification"
+	"ezwa/server/internal/occasion"
+	"ezwa/server/internal/platform"
+	"ezwa/server/internal/thread"
+	"ezwa/server/internal/tribe"
+)
+
+// Config is every setting that the release server and the dev server share.
+type Config struct {
+	Host     string `env:"HOST" envDefault:"127.0.0.1"`
+	Port     int    `env:"PORT" envDefault:"8080"`
+	Platform platform.Config
+	Accounts account.Config
+}
+
+// Adapters reach the outside world. Each entry point passes its own.
+type Adapters struct {
+	SMS    account.SMSSender
+	Pushes notification.PushSender
+	// Apple and Mailer are nil when they are not configured.
+	Apple  *apple.Client
+	Mailer moderation.Mailer
+}
+
+// The aliases give each embedded service its own field name.
+type (
+	Accounts   = account.Service
+	Home       = home.Service
+	Inbox      = inbox.Service
+	Media      = media.Service
+	Moderation = moderation.Service
+	News       = news.Service
+	Occasions  = occasion.Service
+	Threads    = thread.Service
+	Tribe      = tribe.Service
+)
+
+// Features is the services whose methods together implement api.StrictServerInterface.
+type Features struct {
+	healthCheck
+	*Accounts
+	*Home
+	*Inbox
+	*Media
+	*Moderation
+	*News
+	*Occasions
+	*Threads
+	*Tribe
+}
+
+func buildFeatures(p *platform.Platform, config Config, adapters Adapters) *Features {
+	f := &Features{healthCheck: healthCheck{db: p.DB}}
+	f.Accounts = account.NewService(p, config.Accounts, adapters.SMS, adapters.Apple)
+	f.Tribe = tribe.NewService(p)
+	f.Inbox = inbox.NewService(p)
+	f.Moderation = moderation.NewService(p, adapters.Mailer)
+	f.Threads = thread.NewService(p)
+	f.News = news.NewService(p, f.Threads)
+	f.Occasions = occasion.NewService(p, f.Threads)
+	f.Media = media.NewService(p)
+	f.Home = &home.Service{
+		News:      f.News,
+		Occasions: f.Occasions,
+	}
+	return f
+}
