@@ -39,6 +39,7 @@ func runCommand(command string) error {
 	if err != nil {
 		return err
 	}
+	slog.SetLogLoggerLevel(config.LogLevel)
 	switch command {
 	case "":
 		return runWithServer(ctx, config, serve)

@@ -1,6 +1,7 @@
 package devserver
 
 import (
+	"log/slog"
 	"maps"
 	"path/filepath"
 
@@ -13,7 +14,10 @@ import (
 // Config is the app's settings and the dev server's own.
 type Config struct {
 	App           app.Config
-	PreviewOrigin string `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:8081"`
+	PreviewOrigin string     `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:8081"`
+	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	// PushGatewayURL, if set, receives pushes in place of the fake.
+	PushGatewayURL string `env:"PUSH_GATEWAY_URL"`
 }
 
 // LoadConfig reads environment over the local defaults.

@@ -8,6 +8,8 @@ import (
 
 	"ezwa/server/dev/fake"
 	"ezwa/server/internal/app"
+	"ezwa/server/internal/gateway"
+	"ezwa/server/internal/notification"
 )
 
 // Server is the app and the fakes that it was given.
@@ -36,6 +38,9 @@ func Start(ctx context.Context, config Config, logger *slog.Logger, options ...O
 		Pushes: s.Pushes,
 		Apple:  s.Apple.Client,
 		Mailer: s.Mailer,
+	}
+	if config.PushGatewayURL != "" {
+		adapters.Pushes = notification.PushGateway{Client: gateway.Client{URL: config.PushGatewayURL}}
 	}
 	for _, apply := range options {
 		apply(&s.Config.App, &adapters)
