@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DirectionView } from './components/ui/DirectionView';
+import { OverlayHost } from './components/ui/OverlayHost';
 import './i18n/i18n';
 import type { Adapters } from './services/native/adapters';
 import { AdaptersProvider } from './services/native/AdaptersProvider';
@@ -23,6 +24,7 @@ export function AppProviders({
           <ThemeProvider>
             <DirectionView style={styles.root}>
               <SessionProvider session={session}>{children}</SessionProvider>
+              <OverlayHost />
             </DirectionView>
           </ThemeProvider>
         </adapters.keyboard.Provider>

@@ -3,6 +3,10 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { useOverlayStore } from '../../src/components/ui/overlays';
+import { useSessionStore } from '../../src/store/session';
+import { useSettingsStore } from '../../src/store/settings';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
@@ -18,4 +22,9 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer: number | undefined) => clearInterval(timer),
 });
 
-beforeEach(clearAllMockStorages);
+beforeEach(() => {
+  clearAllMockStorages();
+  useOverlayStore.setState(useOverlayStore.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useSettingsStore.setState(useSettingsStore.getInitialState());
+});

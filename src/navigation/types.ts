@@ -2,7 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { IconName } from '../components/ui/Icon';
 import type { Schemas } from '../services/api/types';
+import type { TintName } from '../theme/colors';
 
 export type TabParamList = {
   Home: undefined;
@@ -15,6 +17,7 @@ export type TabParamList = {
 /** The params of each stack screen. A feature's routes file adds its own by declaration merging. */
 export interface ScreenParams {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  LinkUnavailable: undefined;
 }
 
 export type ScreenName = keyof ScreenParams;
@@ -43,10 +46,23 @@ export interface ScreenDefinition<Name extends ScreenName> {
   options?: NativeStackNavigationOptions;
 }
 
+export interface MoreTile {
+  /** Tiles are sorted by this: news 10, occasions 20, tree 30, forum 40, games 50, wallet 60. */
+  order: number;
+  icon: IconName;
+  tint: TintName;
+  getLabel: () => string;
+  /** The link path of the screen that the tile opens. */
+  path: string;
+}
+
 export interface FeatureRoutes {
   screens: { [Name in ScreenName]?: ScreenDefinition<Name> };
   /** Returns the link path of each target type that the feature owns. */
   targets?: { [Type in Schemas['TargetType']]?: (target: Target) => string };
   /** Mounted above every screen for an active member's whole session. One may render nothing. */
   overlays?: ComponentType[];
+  moreTiles?: MoreTile[];
+  /** Shown on the More tab, between its tiles and its menu. */
+  moreCards?: ComponentType[];
 }

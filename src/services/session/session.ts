@@ -16,7 +16,11 @@ async function readSession({ keychain, storage }: SessionAdapters): Promise<Sess
   return token === null || storedUser === null ? null : { token, user: JSON.parse(storedUser) };
 }
 
+/** Android can mount the app again in a running process, which keeps the session that it already has. */
 export async function restoreSession(adapters: SessionAdapters): Promise<void> {
+  if (useSessionStore.getState().isRestored) {
+    return;
+  }
   let session: Session | null = null;
   try {
     session = await readSession(adapters);

@@ -1,0 +1,25 @@
+// The browser preview's entry point. `?server=` overrides the server's address.
+import { createRoot } from 'react-dom/client';
+
+import { version as appVersion } from '../package.json';
+import { App } from '../src/App';
+import { useSettingsStore } from '../src/store/settings';
+import { DEV_SERVER_PORT } from './devServer';
+import { createPreviewAdapters } from './fakes/createPreviewAdapters';
+import { loadPreviewFonts } from './loadPreviewFonts';
+
+declare global {
+  /** Lets a screenshot test switch the language without a reload. */
+  var ezwaSettings: typeof useSettingsStore;
+}
+
+globalThis.ezwaSettings = useSettingsStore;
+
+const serverUrl =
+  new URLSearchParams(window.location.search).get('server') ??
+  `http://${window.location.hostname}:${DEV_SERVER_PORT}`;
+const adapters = createPreviewAdapters({ serverUrl, appVersion });
+
+loadPreviewFonts().then(() => {
+  createRoot(document.getElementById('root') as HTMLElement).render(<App adapters={adapters} />);
+});

@@ -1,0 +1,16 @@
+import type { FeatureRoutes } from '../../navigation/types';
+import { PrivacyPolicyScreen, TermsScreen } from './LegalScreens';
+
+declare module '../../navigation/types' {
+  interface ScreenParams {
+    Terms: undefined;
+    PrivacyPolicy: undefined;
+  }
+}
+
+export const legalRoutes: FeatureRoutes = {
+  screens: {
+    Terms: { getComponent: () => TermsScreen, path: 'terms' },
+    PrivacyPolicy: { getComponent: () => PrivacyPolicyScreen, path: 'privacy-policy' },
+  },
+};
