@@ -1,36 +1,60 @@
 import arApi from './ar/api';
+import arAuth from './ar/auth';
 import arCommon from './ar/common';
 import arAdmin from './ar/admin';
 import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
 import arThread from './ar/thread';
+import arLegal from './ar/legal';
+import arModeration from './ar/moderation';
+import arNavigation from './ar/navigation';
+import arNotifications from './ar/notifications';
+import arSettings from './ar/settings';
 import enApi from './en/api';
+import enAuth from './en/auth';
 import enCommon from './en/common';
 import enAdmin from './en/admin';
 import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
 import enThread from './en/thread';
+import enLegal from './en/legal';
+import enModeration from './en/moderation';
+import enNavigation from './en/navigation';
+import enNotifications from './en/notifications';
+import enSettings from './en/settings';
 
 /** Every namespace of both languages. The Arabic files define the key types. */
 export const resources = {
   ar: {
     api: arApi,
+    auth: arAuth,
     common: arCommon,
     admin: arAdmin,
     home: arHome,
     news: arNews,
     occasions: arOccasions,
     thread: arThread,
+    legal: arLegal,
+    moderation: arModeration,
+    navigation: arNavigation,
+    notifications: arNotifications,
+    settings: arSettings,
   },
   en: {
     api: enApi,
+    auth: enAuth,
     common: enCommon,
     admin: enAdmin,
     home: enHome,
     news: enNews,
     occasions: enOccasions,
     thread: enThread,
+    legal: enLegal,
+    moderation: enModeration,
+    navigation: enNavigation,
+    notifications: enNotifications,
+    settings: enSettings,
   },
 };

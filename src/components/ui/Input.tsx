@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { useDirection } from '../../i18n/direction';
 import { useTextScale } from '../../store/settings';
 import { createStyles } from '../../theme/createStyles';
@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/theme';
 import { fonts, typography } from '../../theme/tokens';
 import type { Direction } from '../../utils/bidi';
 import { countCharacters } from '../../utils/text';
+import { DirectionView } from './DirectionView';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE } from './Text';
@@ -19,6 +20,7 @@ export interface InputProps
   /** Shows a grapheme count. It never truncates, because the native limit cuts emoji sequences. */
   characterLimit?: number;
   icon?: IconName;
+  leading?: ReactNode;
   trailing?: ReactNode;
   /** Pass `ltr` for phone numbers, addresses and codes. */
   direction?: Direction;
@@ -32,6 +34,7 @@ export function Input({
   error,
   characterLimit,
   icon,
+  leading,
   trailing,
   direction: fixedDirection,
   style,
@@ -58,8 +61,12 @@ export function Input({
 
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error} counter={counter} style={style}>
-      <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+      <DirectionView
+        direction={direction}
+        style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}
+      >
         {icon && <Icon name={icon} size={22} color="textTertiary" />}
+        {leading}
         <TextInput
           aria-label={label ?? inputProps.placeholder}
           placeholderTextColor={colors.textTertiary}
@@ -78,7 +85,7 @@ export function Input({
           style={[styles.input, scaledTextStyle, inputProps.multiline && styles.multilineInput, inputStyle]}
         />
         {trailing}
-      </View>
+      </DirectionView>
     </Field>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '../../i18n/i18n';
 import type { FeatureRoutes } from '../../navigation/types';
 import { NewsDetailScreen } from './NewsDetailScreen';
 import { NewsListScreen } from './NewsListScreen';
@@ -22,4 +23,13 @@ export const newsRoutes: FeatureRoutes = {
     NewsEdit: { getComponent: () => NewsEditScreen },
   },
   targets: { news: ({ targetId }) => getNewsPath(targetId) },
+  moreTiles: [
+    {
+      order: 10,
+      icon: 'newspaper-variant-outline',
+      tint: 'blue',
+      getLabel: () => i18n.t('filters.news', { ns: 'news' }),
+      path: 'news',
+    },
+  ],
 };

@@ -1,3 +1,4 @@
+import { i18n } from '../../i18n/i18n';
 import type { FeatureRoutes } from '../../navigation/types';
 import { MyOccasionsScreen } from './MyOccasionsScreen';
 import { OccasionDetailScreen } from './OccasionDetailScreen';
@@ -25,4 +26,13 @@ export const occasionRoutes: FeatureRoutes = {
     OccasionEdit: { getComponent: () => OccasionEditScreen },
   },
   targets: { occasion: ({ targetId }) => getOccasionPath(targetId) },
+  moreTiles: [
+    {
+      order: 20,
+      icon: 'calendar-star-outline',
+      tint: 'gold',
+      getLabel: () => i18n.t('title', { ns: 'occasions' }),
+      path: 'occasions',
+    },
+  ],
 };
