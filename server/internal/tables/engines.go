@@ -1,0 +1,13 @@
+package tables
+
+import (
+	"ezwa/server/api"
+	"ezwa/server/internal/games/baloot"
+	"ezwa/server/internal/games/balootbot"
+	"ezwa/server/internal/games/game"
+)
+
+// engines holds every game of the contract's TableGame enum.
+var engines = map[api.TableGame]game.Engine{
+	api.TableGameBaloot: game.NewEngine(baloot.Rules{}, balootbot.Bot{}),
+}

@@ -1,0 +1,1 @@
+DROP TABLE game_records, game_seats, game_tables;
