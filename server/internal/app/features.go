@@ -11,6 +11,7 @@ import (
 	"ezwa/server/internal/notification"
 	"ezwa/server/internal/occasion"
 	"ezwa/server/internal/platform"
+	"ezwa/server/internal/tables"
 	"ezwa/server/internal/thread"
 	"ezwa/server/internal/tribe"
 )
@@ -41,6 +42,7 @@ type (
 	Moderation = moderation.Service
 	News       = news.Service
 	Occasions  = occasion.Service
+	Tables     = tables.Service
 	Threads    = thread.Service
 	Tribe      = tribe.Service
 )
@@ -55,6 +57,7 @@ type Features struct {
 	*Moderation
 	*News
 	*Occasions
+	*Tables
 	*Threads
 	*Tribe
 }
@@ -68,6 +71,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters) *Feat
 	f.Threads = thread.NewService(p)
 	f.News = news.NewService(p, f.Threads)
 	f.Occasions = occasion.NewService(p, f.Threads)
+	f.Tables = tables.NewService(p)
 	f.Media = media.NewService(p)
 	f.Home = &home.Service{
 		News:      f.News,
