@@ -106,7 +106,8 @@ func (s *Socket) TakeMessage(t *testing.T, description string, matches func(clie
 			require.NoError(t, s.readErr, "the socket closed before %s arrived", description)
 			return false
 		}
-		taken, s.messages = s.messages[index], slices.Delete(s.messages, index, index+1)
+		taken = s.messages[index]
+		s.messages = slices.Delete(s.messages, index, index+1)
 		return true
 	})
 	return taken
