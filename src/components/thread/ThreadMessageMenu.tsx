@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openTarget } from '../../navigation/links';
 import { useCurrentUser, useIsAdmin } from '../../services/session/currentUser';
-import { useIsOnline } from '../../utils/useIsOnline';
+import { useDeleteAction } from '../form/useDeleteAction';
 import { ActionSheet } from '../ui/ActionSheet';
-import { askConfirmation } from '../ui/overlays';
 import { useDeleteThreadMessage, type ThreadMessage, type ThreadSubject } from './queries';
 
 interface ThreadMessageMenuProps {
@@ -20,24 +19,16 @@ export function ThreadMessageMenu({
   isVisible,
   onClose,
 }: ThreadMessageMenuProps): ReactElement {
-  const { t } = useTranslation(['thread', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('thread');
   const isAdmin = useIsAdmin();
   const isAuthor = useCurrentUser().id === message.userId;
   const deleteMessage = useDeleteThreadMessage(subject);
-
-  const confirmDeletion = async (): Promise<void> => {
-    if (
-      await askConfirmation({
-        title: t('delete.title'),
-        message: t('delete.message'),
-        confirmLabel: t('common:actions.delete'),
-        isDestructive: true,
-      })
-    ) {
-      deleteMessage.mutate(message.id);
-    }
-  };
+  const deleteAction = useDeleteAction({
+    label: t('delete.action'),
+    title: t('delete.title'),
+    message: t('delete.message'),
+    onConfirm: () => deleteMessage.mutate(message.id),
+  });
 
   return (
     <ActionSheet
@@ -50,13 +41,7 @@ export function ThreadMessageMenu({
           icon: 'account-outline',
           onPress: () => openTarget({ targetType: 'user', targetId: message.userId }),
         },
-        (isAuthor || isAdmin) && {
-          label: t('delete.action'),
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          isDisabled: !isOnline,
-          onPress: confirmDeletion,
-        },
+        (isAuthor || isAdmin) && deleteAction,
       ]}
     />
   );
