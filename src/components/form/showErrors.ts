@@ -1,7 +1,7 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { i18n } from '../../i18n/i18n';
 import { getErrorField, getErrorMessage } from '../../services/api/errorMessage';
 import { showToast } from '../ui/overlays';
-import type { FieldPath } from 'react-hook-form';
 
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), 'error');
@@ -18,4 +18,9 @@ export function showSubmitError<Values extends FieldValues>(
   } else {
     showErrorToast(error);
   }
+}
+
+/** For a long form, whose invalid field can be a picker that takes no focus and lies off the screen. */
+export function showInvalidFormToast(): void {
+  showToast(i18n.t('validation.invalidForm'), 'error');
 }

@@ -55,7 +55,7 @@ export function Avatar({
         <Text
           weight="bold"
           align="center"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ color: tints[tint].text, fontSize, lineHeight: fontSize * 1.5 }}
         >
           {initials.join(' ')}

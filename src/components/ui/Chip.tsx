@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     gap: spacing.xs,
     minHeight: 36,
     minWidth: MIN_TOUCH_TARGET,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isNotFoundError } from '../../services/api/ApiError';
+import { getErrorMessage } from '../../services/api/errorMessage';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { OfflineBanner } from './OfflineBanner';
@@ -60,7 +61,7 @@ export function QueryPlaceholder({
         icon="alert-circle-outline"
         tint="clay"
         title={t('states.errorTitle')}
-        message={t('states.errorMessage')}
+        message={getErrorMessage(query.error)}
         action={retry}
         isInline={isInline}
       />

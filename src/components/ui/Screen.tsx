@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../services/native/AdaptersProvider';
 import { useTheme } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
 
 interface ScreenFrameProps {
   header?: ReactNode;
@@ -28,14 +30,25 @@ export function Screen({
   const { colors, isDark } = useTheme();
   const { keyboard } = useAdapters();
   const isFocused = useIsFocused();
-  const Frame = isAvoidingKeyboard ? keyboard.AvoidingView : View;
-  return (
-    <Frame style={[styles.fill, { backgroundColor: colors[background] }]}>
+  const insets = useSafeAreaInsets();
+  const frameStyle = [styles.fill, { backgroundColor: colors[background] }];
+  const content = (
+    <>
       {isFocused && <StatusBar barStyle={isDark || hasDarkHeader ? 'light-content' : 'dark-content'} />}
       {header}
       <View style={styles.fill}>{children}</View>
       {footer}
-    </Frame>
+    </>
+  );
+  if (!isAvoidingKeyboard) {
+    return <View style={frameStyle}>{content}</View>;
+  }
+  // The keyboard covers the home indicator, so the padding that cleared it may lie behind the keyboard.
+  const keyboardOffset = Math.min(0, spacing.md - insets.bottom);
+  return (
+    <keyboard.AvoidingView keyboardVerticalOffset={keyboardOffset} style={frameStyle}>
+      {content}
+    </keyboard.AvoidingView>
   );
 }
 

@@ -28,7 +28,6 @@ export default {
   states: {
     loading: 'جارٍ التحميل',
     errorTitle: 'تعذّر التحميل',
-    errorMessage: 'صار خلل غير متوقع. حاول مرة ثانية.',
     notFoundTitle: 'المحتوى غير متاح',
     notFoundMessage: 'يمكن انحذف أو ما عاد متاح لك.',
     offlineTitle: 'لا يوجد اتصال بالإنترنت',
@@ -39,6 +38,7 @@ export default {
     nextPageError: 'تعذّر تحميل المزيد',
   },
   validation: {
+    invalidForm: 'راجع الحقول المحددة بالأحمر',
     required: 'هذا الحقل مطلوب',
     tooShort_zero: 'اكتب نصًا أطول',
     tooShort_one: 'اكتب حرفًا واحدًا على الأقل',

@@ -101,7 +101,7 @@ export default {
     venuePlaceholder: 'القاعة أو الاستراحة أو الحي',
     note: 'ملاحظة للمدعوين',
     submit: 'أرسل للاعتماد',
-    reviewNotice: 'يراجعها المشرف قبل ما تظهر للجميع',
+    reviewNotice: 'تظهر بعد اعتماد المشرف',
     saved: 'حفظنا التعديل',
   },
   delete: {

@@ -28,7 +28,6 @@ export default {
   states: {
     loading: 'Loading',
     errorTitle: 'Could not load',
-    errorMessage: 'Something went wrong. Please try again.',
     notFoundTitle: 'Not available',
     notFoundMessage: 'It may have been deleted or is no longer visible to you.',
     offlineTitle: 'No internet connection',
@@ -39,6 +38,7 @@ export default {
     nextPageError: 'Could not load more',
   },
   validation: {
+    invalidForm: 'Check the highlighted fields',
     required: 'This field is required',
     tooShort_one: 'Enter at least 1 character',
     tooShort_other: 'Enter at least {{count, number}} characters',

@@ -98,7 +98,7 @@ export default {
     venuePlaceholder: 'Hall, house or district',
     note: 'Note for guests',
     submit: 'Submit for approval',
-    reviewNotice: 'An admin reviews it before everyone sees it',
+    reviewNotice: 'Shown once an admin approves',
     saved: 'Changes saved',
   },
   delete: {

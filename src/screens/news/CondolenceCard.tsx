@@ -30,7 +30,7 @@ export function CondolenceCard({ item }: { item: NewsItem }): ReactElement {
       <View style={styles.content}>
         <View style={styles.row}>
           <Tag tone="condolence" label={t('condolence.tag')} />
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.fill}>
+          <Text variant="bodySmall" color="textSecondary" style={styles.fill}>
             {t('condolence.verse')}
           </Text>
           <Text variant="caption" color="textTertiary">

@@ -9,9 +9,12 @@ import { Text } from '../../components/ui/Text';
 import { lightTints } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { formatFullDate, getLocalDate } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { countCharacters, joinDetails } from '../../utils/text';
 import { useToday } from '../../utils/useToday';
 import { listCondolenceFacts, type CondolenceFact, type NewsItem } from './news';
+
+/** Venues up to this length share one row. */
+const MAX_SIDE_BY_SIDE_LENGTH = 32;
 
 const FACT_ICONS: Record<CondolenceFact['name'], IconName> = {
   prayer: 'mosque-outline',
@@ -27,6 +30,9 @@ export function CondolenceNotice({ item }: { item: NewsItem }): ReactElement {
   const styles = useStyles();
   const details = item.condolence ?? {};
   const facts = listCondolenceFacts(details, useToday());
+  const hasShortVenues = [details.menVenue, details.womenVenue].every(
+    (venue = '') => countCharacters(venue) <= MAX_SIDE_BY_SIDE_LENGTH,
+  );
   const publishedDate = formatFullDate(getLocalDate(new Date(item.publishedAt)));
   return (
     <Card isPadded={false} style={styles.card}>
@@ -50,7 +56,10 @@ export function CondolenceNotice({ item }: { item: NewsItem }): ReactElement {
         {facts.map(({ name, value }) => (
           <View
             key={name}
-            style={[styles.fact, (name === 'menVenue' || name === 'womenVenue') && styles.venue]}
+            style={[
+              styles.fact,
+              hasShortVenues && (name === 'menVenue' || name === 'womenVenue') && styles.venue,
+            ]}
           >
             <IconDisc icon={FACT_ICONS[name]} tint="slate" size={36} />
             <View style={styles.factTexts}>

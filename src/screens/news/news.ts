@@ -27,8 +27,9 @@ export function formatFuneralPrayer(
   today?: IsoDate,
 ): string {
   const day = prayerDate && (today ? formatDayLabel(prayerDate, today) : formatFullDate(prayerDate));
-  const time = [day, afterPrayer && i18n.t(`afterPrayer.${afterPrayer}`)].filter(Boolean).join(' ');
-  return [time, mosque].filter(Boolean).join(i18n.t('listSeparator'));
+  return [day, afterPrayer && i18n.t(`afterPrayer.${afterPrayer}`), mosque]
+    .filter(Boolean)
+    .join(i18n.t('listSeparator'));
 }
 
 /** Returns the facts that the family announced, in the customary order. */

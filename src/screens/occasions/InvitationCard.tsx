@@ -13,6 +13,8 @@ import { listTimeLabels, type Occasion } from './occasion';
 
 /** Longer titles are set in the text face, because calligraphy is hard to read at length. */
 const MAX_CALLIGRAPHY_LENGTH = 48;
+/** Three columns break words apart above this scale. */
+const MAX_FACT_FONT_SCALE = 1.5;
 
 export function InvitationCard({ occasion }: { occasion: Occasion }): ReactElement {
   const { t } = useTranslation('occasions');
@@ -22,6 +24,21 @@ export function InvitationCard({ occasion }: { occasion: Occasion }): ReactEleme
   const isTitleCalligraphy = !isCondolence && countCharacters(occasion.title) <= MAX_CALLIGRAPHY_LENGTH;
   const [timeLabel, secondTimeLabel] = listTimeLabels(occasion);
   const band = !isCondolence && <SaduBand height={28} opacity={0.85} />;
+  const hosts = (
+    <View>
+      <Text variant="bodySmall" color="onHeroSecondary" align="center">
+        {t(isCondolence ? 'invitation.condolenceFrom' : 'invitation.from')}
+      </Text>
+      <Text weight="bold" color="onHero" align="center">
+        {occasion.hosts}
+      </Text>
+      {!isCondolence && (
+        <Text variant="bodySmall" color="onHeroSecondary" align="center">
+          {t('invitation.request')}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <Gradient name={isCondolence ? 'condolence' : 'hero'} style={styles.card}>
@@ -32,19 +49,7 @@ export function InvitationCard({ occasion }: { occasion: Occasion }): ReactEleme
           <Text variant="reading" weight="calligraphy" color={accent} align="center">
             {t(`invitation.openings.${occasion.type}`)}
           </Text>
-          <View>
-            <Text variant="bodySmall" color="onHeroSecondary" align="center">
-              {t(isCondolence ? 'invitation.condolenceFrom' : 'invitation.from')}
-            </Text>
-            <Text weight="bold" color="onHero" align="center">
-              {occasion.hosts}
-            </Text>
-            {!isCondolence && (
-              <Text variant="bodySmall" color="onHeroSecondary" align="center">
-                {t('invitation.request')}
-              </Text>
-            )}
-          </View>
+          {!isCondolence && hosts}
           <Text
             role="heading"
             variant="headline"
@@ -55,6 +60,7 @@ export function InvitationCard({ occasion }: { occasion: Occasion }): ReactEleme
           >
             {occasion.title}
           </Text>
+          {isCondolence && hosts}
           {!!occasion.note && (
             <Text variant="bodySmall" color="onHero" align="center">
               {occasion.note}
@@ -96,11 +102,22 @@ function InvitationFact({
   const styles = useStyles();
   return (
     <View style={[styles.fact, !isFirst && styles.separatedFact]}>
-      <Text variant="bodySmall" weight="bold" color="onHero" align="center">
+      <Text
+        variant="bodySmall"
+        weight="bold"
+        color="onHero"
+        align="center"
+        maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}
+      >
         {value}
       </Text>
       {!!detail && (
-        <Text variant="caption" color="onHeroSecondary" align="center">
+        <Text
+          variant="caption"
+          color="onHeroSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}
+        >
           {detail}
         </Text>
       )}

@@ -4,7 +4,7 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateTimeField } from '../../../components/form/FormDateTimeField';
 import { PrayerField } from '../../../components/form/PrayerField';
-import { showSubmitError } from '../../../components/form/showErrors';
+import { showInvalidFormToast, showSubmitError } from '../../../components/form/showErrors';
 import { Button } from '../../../components/ui/Button';
 import { ChipSelect } from '../../../components/ui/ChipRow';
 import { Field } from '../../../components/ui/Field';
@@ -54,11 +54,13 @@ export function OccasionForm({
   const { field: typeField } = useController({ control, name: 'type' });
   const type = typeField.value;
 
-  const submitOccasion = form.handleSubmit((values) =>
-    mutation.mutate(buildOccasionInput(values), {
-      onSuccess: onSaved,
-      onError: (error) => showSubmitError(form, error),
-    }),
+  const submitOccasion = form.handleSubmit(
+    (values) =>
+      mutation.mutate(buildOccasionInput(values), {
+        onSuccess: onSaved,
+        onError: (error) => showSubmitError(form, error),
+      }),
+    showInvalidFormToast,
   );
 
   return (

@@ -97,6 +97,7 @@ const useStyles = createStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  submitter: { flex: 1, minWidth: 100, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Takes the free width while the buttons share its line; on their own line they fill it.
+  submitter: { flex: 100, minWidth: 100, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   submitterName: { flex: 1 },
 }));

@@ -50,6 +50,6 @@ export function OccasionReviewButtons({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: 72 },
 }));
