@@ -61,8 +61,11 @@ CREATE FUNCTION count_thread_message() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     change integer := CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END;
 BEGIN
-    UPDATE occasions SET message_count = message_count + change WHERE id = coalesce(NEW.occasion_id, OLD.occasion_id);
-    UPDATE news_items SET message_count = message_count + change WHERE id = coalesce(NEW.news_id, OLD.news_id);
+    IF coalesce(NEW.news_id, OLD.news_id) IS NULL THEN
+        UPDATE occasions SET message_count = message_count + change WHERE id = coalesce(NEW.occasion_id, OLD.occasion_id);
+    ELSE
+        UPDATE news_items SET message_count = message_count + change WHERE id = coalesce(NEW.news_id, OLD.news_id);
+    END IF;
     RETURN NULL;
 END $$;
 CREATE TRIGGER count_thread_message AFTER INSERT OR DELETE ON thread_messages

@@ -34,5 +34,3 @@ CREATE TABLE audit_entries (
 );
 CREATE INDEX audit_entries_by_time ON audit_entries (created_at, id);
 CREATE INDEX audit_entries_by_subject ON audit_entries (subject_id);
-
-CREATE INDEX users_by_name ON users USING gin (display_name gin_trgm_ops);

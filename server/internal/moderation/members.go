@@ -46,7 +46,7 @@ func (s *Service) ListManagedMembers(ctx context.Context, request api.ListManage
 			conditions, args["phone"] = append(conditions, `u.phone = @phone`), number.E164
 		} else if name := arabic.Normalize(text.CleanLine(*query)); name != "" {
 			// Normalize has removed LIKE's wildcards along with all other punctuation.
-			conditions, args["pattern"] = append(conditions, `u.display_name LIKE @pattern`), "%"+name+"%"
+			conditions, args["pattern"] = append(conditions, `normalize_arabic(u.display_name) LIKE @pattern`), "%"+name+"%"
 		}
 	}
 	getKey := func(managed api.ManagedMember) page.TimeKey {
@@ -55,7 +55,9 @@ func (s *Service) ListManagedMembers(ctx context.Context, request api.ListManage
 	result, err := page.Load(request.Params.Cursor, page.NewestFirst, getKey, func(key page.TimeKey) ([]api.ManagedMember, error) {
 		args["time"], args["id"] = key.Time, key.ID
 		return database.QueryRows(ctx, s.DB, s.scanManagedMember,
-			selectManagedMembers+`WHERE `+strings.Join(conditions, " AND ")+` ORDER BY u.created_at DESC, u.id DESC LIMIT @limit`, args)
+			selectManagedMembers+`WHERE `+strings.Join(conditions, " AND ")+` ORDER BY u.created_at DESC, u.id DESC LIMIT @limit`,
+			// The best index depends on the pattern, so the statement is planned each time.
+			pgx.QueryExecModeCacheDescribe, args)
 	})
 	return api.ListManagedMembers200JSONResponse(result), err
 }

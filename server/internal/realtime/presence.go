@@ -75,13 +75,10 @@ func (h *Hub) recordArrival(ctx context.Context, socket *connection, channel Cha
 
 func (h *Hub) recordDeparture(ctx context.Context, ended departure) error {
 	hooks := h.kinds[ended.channel.Kind].Presence
-	if hooks == nil {
-		return nil
-	}
 	return h.db.Transact(ctx, func(tx *database.Tx) error {
 		isLast, err := changePresence(ctx, tx, ended.channel, ended.userID, ended.connectionID,
 			`DELETE FROM channel_presence WHERE channel_id = $1 AND user_id = $2 AND connection_id = $3`)
-		if err != nil || !isLast || hooks.OnDepart == nil {
+		if err != nil || !isLast || hooks == nil || hooks.OnDepart == nil {
 			return err
 		}
 		return hooks.OnDepart(ctx, tx, Departure{

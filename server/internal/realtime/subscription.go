@@ -76,6 +76,9 @@ func (c *connection) removeSubscription(joined *subscription, hasLeft bool) {
 	joined.end()
 	c.subscriptions = slices.Delete(c.subscriptions, position, position+1)
 	c.hub.subscriptions.remove(joined.channel.String(), joined)
+	if c.hub.kinds[joined.channel.Kind].Presence == nil {
+		return
+	}
 	c.hub.recordDepartureOrRetry(departure{
 		channel: joined.channel, userID: c.userID, connectionID: c.id, hasLeft: hasLeft,
 		lastSeenAt: c.hub.clock.Now().Add(-time.Since(time.Unix(0, c.lastFrameAt.Load()))),
