@@ -50,7 +50,7 @@ func buildPhotoFilter(width, height int) string {
 }
 
 func buildScaleFilter(width, height int, inputColorMatrix string) string {
-	return fmt.Sprintf("scale=%d:%d:flags=bilinear:in_color_matrix=%s:out_color_matrix=bt709:out_range=tv", width, height, inputColorMatrix)
+	return fmt.Sprintf("scale=%d:%d:in_color_matrix=%s:out_color_matrix=bt709:out_range=tv", width, height, inputColorMatrix)
 }
 
 // getColorMatrix interprets an untagged stream as players do: BT.709 from 720p upward.
@@ -69,7 +69,7 @@ func getColorMatrix(source stream) string {
 // The Möbius curve leaves colours below the highlights unchanged.
 func buildToneMappingFilter(width, height int, inputTransfer string) string {
 	return fmt.Sprintf(
-		"scale=%d:%d:flags=bilinear,"+
+		"scale=%d:%d,"+
 			"zscale=transferin=%s:matrixin=bt2020nc:primariesin=bt2020:transfer=linear:npl=%d,format=gbrpf32le,"+
 			"zscale=primaries=bt709,tonemap=mobius:param=0.6:desat=0:peak=%.2f,"+
 			"zscale=transfer=bt709:matrix=bt709:range=tv",

@@ -1,8 +1,11 @@
 package transcode
 
 import (
+	"bytes"
 	"context"
 	"fmt"
+	"image/jpeg"
+	"os"
 	"path/filepath"
 	"strconv"
 	"time"
@@ -57,17 +60,19 @@ func (t *Transcoder) TranscodeVideo(ctx context.Context, video Video, options Op
 	return output, t.encodeOutput(ctx, inputArguments, filter, options.Sound, output)
 }
 
-// Photo is an upright JPEG file that the server encoded itself.
-type Photo struct {
-	Path   string
-	Width  int
-	Height int
-}
-
 // TranscodePhoto writes a still video of PhotoDuration, so that one player shows every story.
-func (t *Transcoder) TranscodePhoto(ctx context.Context, photo Photo, options Options) (Output, error) {
+// path is an upright JPEG file that the server encoded itself.
+func (t *Transcoder) TranscodePhoto(ctx context.Context, path string, options Options) (Output, error) {
+	content, err := os.ReadFile(path) // #nosec G304 -- path is a temporary file that the server created.
+	if err != nil {
+		return Output{}, err
+	}
+	photo, err := jpeg.DecodeConfig(bytes.NewReader(content))
+	if err != nil {
+		return Output{}, fmt.Errorf("%w: %w", ErrDamaged, err)
+	}
 	output := newOutput(options.OutputDirectory, photo.Width, photo.Height, PhotoDuration)
-	inputArguments := append([]string{"-f", "jpeg_pipe", "-framerate", strconv.Itoa(photoFrameRate)}, buildInputArguments(photo.Path, "jpeg_pipe")...)
+	inputArguments := append([]string{"-f", "jpeg_pipe", "-framerate", strconv.Itoa(photoFrameRate)}, buildInputArguments(path, "jpeg_pipe")...)
 	filter := buildPhotoFilter(output.Width, output.Height) + ";" + buildAudioFilter(nil, options.Sound)
 	return output, t.encodeOutput(ctx, inputArguments, filter, options.Sound, output)
 }
@@ -92,8 +97,10 @@ func (t *Transcoder) encodeOutput(ctx context.Context, inputArguments []string, 
 		[]string{"-max_error_rate", maxDecodeErrorRate},
 		inputArguments,
 		[]string{"-filter_complex", filter, "-map", "[video]", "-map", "[audio]", "-t", formatSeconds(output.Duration)},
+		// The superfast preset disables macroblock-tree rate control, which costs little and saves many bits.
+		[]string{"-c:v", "libx264", "-preset", "superfast", "-x264-params", "mbtree=1:rc-lookahead=10:b-adapt=0:weightp=0"},
 		// The rate cap keeps a noisy recording playable over a mobile connection.
-		[]string{"-c:v", "libx264", "-preset", "veryfast", "-crf", "23", "-maxrate", "3500k", "-bufsize", "7000k", "-g", "60"},
+		[]string{"-crf", "23", "-maxrate", "6M", "-bufsize", "12M", "-g", "60"},
 		[]string{"-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709", "-color_range", "tv", "-a53cc", "0"},
 		buildMP4OutputArguments(output.VideoPath),
 	)

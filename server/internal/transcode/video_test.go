@@ -184,7 +184,7 @@ func TestTrimStartIsIgnoredForShortVideo(t *testing.T) {
 
 func TestPhotoBecomesStillVideo(t *testing.T) {
 	t.Parallel()
-	photo := transcode.Photo{Path: testclip.Generate(t, "photo.jpg", "-f lavfi -i color=red:s=72x128 -frames:v 1"), Width: 72, Height: 128}
+	photo := testclip.Generate(t, "photo.jpg", "-f lavfi -i color=red:s=72x128 -frames:v 1")
 
 	output, err := newTranscoder(t).TranscodePhoto(t.Context(), photo, transcode.Options{OutputDirectory: t.TempDir()})
 
