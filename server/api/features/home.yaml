@@ -12,8 +12,8 @@ components:
       type: object
       required: [stories, news, occasions, reels, topics]
       properties:
-        stories: { type: array, items: { type: object } }
+        stories: { type: array, items: { $ref: '#/components/schemas/StoryGroup' } }
         news: { type: array, items: { $ref: '#/components/schemas/NewsItem' } }
         occasions: { type: array, items: { $ref: '#/components/schemas/Occasion' } }
-        reels: { type: array, items: { type: object } }
+        reels: { type: array, items: { $ref: '#/components/schemas/Clip' } }
         topics: { type: array, items: { type: object } }

@@ -1,82 +1,75 @@
-// Package media receives uploads.
+// Package media receives uploads, and passes each to the feature that its kind names.
 package media
 
 import (
 	"context"
-	"errors"
 	"image"
 	"io"
-	"mime/multipart"
 
 	"github.com/google/uuid"
 
 	"ezwa/server/api"
 	"ezwa/server/internal/apperror"
+	"ezwa/server/internal/clip"
 	"ezwa/server/internal/database"
 	"ezwa/server/internal/idempotency"
 	"ezwa/server/internal/imagestore"
 	"ezwa/server/internal/platform"
+	"ezwa/server/internal/upload"
 )
 
 // Service handles /media.
 type Service struct {
 	*platform.Platform
+	clips *clip.Service
 }
 
 // NewService returns the service.
-func NewService(p *platform.Platform) *Service {
-	return &Service{Platform: p}
+func NewService(p *platform.Platform, clips *clip.Service) *Service {
+	return &Service{Platform: p, clips: clips}
 }
 
-// UploadMedia stores an image that news can then refer to.
+// UploadMedia stores an image that news can then refer to, or publishes a reel or a story.
 func (s *Service) UploadMedia(ctx context.Context, request api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
-	picture, err := readImageUpload(ctx, request.Body)
-	if err != nil {
-		return nil, err
-	}
-	id, err := idempotency.Create(ctx, s.DB, request.Params.IdempotencyKey, picture.Bounds(), func(tx *database.Tx, id uuid.UUID) error {
-		return s.Images.Insert(ctx, tx, id, picture)
+	id, err := upload.Receive(request.Body, func(form upload.Form) (uuid.UUID, error) {
+		switch kind := api.MediaKind(form.Fields["kind"]); kind {
+		case api.MediaKindImage:
+			return s.createImage(ctx, form, request.Params.IdempotencyKey)
+		case api.MediaKindReel, api.MediaKindStory:
+			return s.clips.CreateClip(ctx, api.ClipKind(kind), form, request.Params.IdempotencyKey)
+		default:
+			return uuid.Nil, apperror.BadRequest("kind must be image, reel or story")
+		}
 	})
 	if err != nil {
 		return nil, err
 	}
-	stored, err := s.Images.GetOwn(ctx, id)
-	return api.UploadMedia201JSONResponse(presentImage(stored)), err
+	media, err := s.findMedia(ctx, id)
+	return api.UploadMedia201JSONResponse(media), err
 }
 
-// GetMedia returns one of the viewer's uploads.
+// GetMedia returns the state of an upload.
 func (s *Service) GetMedia(ctx context.Context, request api.GetMediaRequestObject) (api.GetMediaResponseObject, error) {
-	stored, err := s.Images.GetOwn(ctx, request.ID)
-	return api.GetMedia200JSONResponse(presentImage(stored)), err
+	media, err := s.findMedia(ctx, request.ID)
+	return api.GetMedia200JSONResponse(media), err
 }
 
-func presentImage(stored api.Image) api.Media {
-	return api.Media{ID: stored.ID, Kind: api.MediaKindImage, Status: api.MediaStatusReady, ImageURL: &stored.URL, ThumbURL: &stored.ThumbURL}
+func (s *Service) findMedia(ctx context.Context, id uuid.UUID) (api.Media, error) {
+	stored, err := s.Images.GetOwn(ctx, id)
+	if apperror.HasCode(err, api.ErrorCodeNotFound) {
+		return s.clips.GetClipMedia(ctx, id)
+	}
+	return api.Media{ID: id, Kind: api.MediaKindImage, Status: api.MediaStatusReady, ImageURL: &stored.URL, ThumbURL: &stored.ThumbURL}, err
 }
 
-func readImageUpload(ctx context.Context, body *multipart.Reader) (image.Image, error) {
-	var kind []byte
-	var picture image.Image
-	for {
-		part, err := body.NextPart()
-		if errors.Is(err, io.EOF) {
-			break
-		}
-		if err != nil {
-			return nil, apperror.BadRequest("read the multipart body: %v", err)
-		}
-		switch part.FormName() {
-		case "kind":
-			kind, err = io.ReadAll(io.LimitReader(part, 16))
-		case "file":
-			picture, err = imagestore.Decode(ctx, part, imagestore.MaxSide)
-		}
-		if err != nil {
-			return nil, err
-		}
+func (s *Service) createImage(ctx context.Context, form upload.Form, idempotencyKey *string) (uuid.UUID, error) {
+	picture, err := upload.ReadFile(form, func(file io.Reader) (image.Image, error) {
+		return imagestore.Decode(ctx, file, imagestore.MaxSide)
+	})
+	if err != nil {
+		return uuid.Nil, err
 	}
-	if api.MediaKind(kind) != api.MediaKindImage || picture == nil {
-		return nil, apperror.BadRequest("the upload needs kind %q and a file", api.MediaKindImage)
-	}
-	return picture, nil
+	return idempotency.Create(ctx, s.DB, idempotencyKey, picture.Bounds(), func(tx *database.Tx, id uuid.UUID) error {
+		return s.Images.Insert(ctx, tx, id, picture)
+	})
 }

@@ -1,0 +1,1 @@
+DROP TABLE reel_comments, reel_likes, clip_views, clips, sounds;
