@@ -10,9 +10,11 @@ import (
 	"strconv"
 	"time"
 
+	"ezwa/server/internal/clip"
 	"ezwa/server/internal/clock"
 	"ezwa/server/internal/httpapi"
 	"ezwa/server/internal/platform"
+	"ezwa/server/internal/transcode"
 )
 
 const shutdownTimeout = 10 * time.Second
@@ -28,11 +30,15 @@ type App struct {
 
 // Start connects to a migrated database and starts the background workers.
 func Start(ctx context.Context, config Config, adapters Adapters, clock clock.Clock, logger *slog.Logger) (*App, error) {
+	transcoder, err := transcode.New(clip.ProcessTimeout)
+	if err != nil {
+		return nil, err
+	}
 	p, err := platform.Open(ctx, config.Platform, clock, logger, adapters.Pushes)
 	if err != nil {
 		return nil, err
 	}
-	features := buildFeatures(p, config, adapters)
+	features := buildFeatures(p, config, adapters, transcoder)
 	p.Router.MountOperations(features)
 	stopWorkers, err := p.StartWorkers(ctx)
 	if err != nil {

@@ -3,6 +3,7 @@ package app
 import (
 	"ezwa/server/internal/account"
 	"ezwa/server/internal/apple"
+	"ezwa/server/internal/clip"
 	"ezwa/server/internal/home"
 	"ezwa/server/internal/inbox"
 	"ezwa/server/internal/media"
@@ -11,8 +12,10 @@ import (
 	"ezwa/server/internal/notification"
 	"ezwa/server/internal/occasion"
 	"ezwa/server/internal/platform"
+	"ezwa/server/internal/sound"
 	"ezwa/server/internal/tables"
 	"ezwa/server/internal/thread"
+	"ezwa/server/internal/transcode"
 	"ezwa/server/internal/tribe"
 )
 
@@ -36,6 +39,7 @@ type Adapters struct {
 // The aliases give each embedded service its own field name.
 type (
 	Accounts   = account.Service
+	Clips      = clip.Service
 	Home       = home.Service
 	Inbox      = inbox.Service
 	Media      = media.Service
@@ -43,6 +47,7 @@ type (
 	News       = news.Service
 	Occasions  = occasion.Service
 	Tables     = tables.Service
+	Sounds     = sound.Service
 	Threads    = thread.Service
 	Tribe      = tribe.Service
 )
@@ -51,6 +56,7 @@ type (
 type Features struct {
 	healthCheck
 	*Accounts
+	*Clips
 	*Home
 	*Inbox
 	*Media
@@ -58,11 +64,12 @@ type Features struct {
 	*News
 	*Occasions
 	*Tables
+	*Sounds
 	*Threads
 	*Tribe
 }
 
-func buildFeatures(p *platform.Platform, config Config, adapters Adapters) *Features {
+func buildFeatures(p *platform.Platform, config Config, adapters Adapters, transcoder *transcode.Transcoder) *Features {
 	f := &Features{healthCheck: healthCheck{db: p.DB}}
 	f.Accounts = account.NewService(p, config.Accounts, adapters.SMS, adapters.Apple)
 	f.Tribe = tribe.NewService(p)
@@ -72,8 +79,11 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters) *Feat
 	f.News = news.NewService(p, f.Threads)
 	f.Occasions = occasion.NewService(p, f.Threads)
 	f.Tables = tables.NewService(p)
-	f.Media = media.NewService(p)
+	f.Sounds = sound.NewService(p, transcoder)
+	f.Clips = clip.NewService(p, transcoder, f.Sounds)
+	f.Media = media.NewService(p, f.Clips)
 	f.Home = &home.Service{
+		Clips:     f.Clips,
 		News:      f.News,
 		Occasions: f.Occasions,
 	}

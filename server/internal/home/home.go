@@ -5,6 +5,7 @@ import (
 	"context"
 
 	"ezwa/server/api"
+	"ezwa/server/internal/clip"
 	"ezwa/server/internal/news"
 	"ezwa/server/internal/occasion"
 )
@@ -16,6 +17,7 @@ const (
 
 // Service handles /home.
 type Service struct {
+	Clips     *clip.Service
 	News      *news.Service
 	Occasions *occasion.Service
 }
@@ -30,8 +32,12 @@ func (s *Service) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.
 	if home.Occasions, err = s.Occasions.ListUpcoming(ctx, occasionCount); err != nil {
 		return nil, err
 	}
-	home.Stories = []map[string]any{}
-	home.Reels = []map[string]any{}
+	if home.Stories, err = s.Clips.ListHomeStories(ctx); err != nil {
+		return nil, err
+	}
+	if home.Reels, err = s.Clips.ListHomeReels(ctx); err != nil {
+		return nil, err
+	}
 
 	home.Topics = []map[string]any{}
 	return api.GetHome200JSONResponse(home), nil
