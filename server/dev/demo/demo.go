@@ -27,6 +27,7 @@ var memberNames = []string{
 var steps = []func(ctx context.Context, tribe *Tribe) error{
 	loadNews,
 	loadOccasions,
+	loadReels,
 	loadTables,
 }
 
