@@ -232,7 +232,10 @@ paths:
   /media:
     post:
       operationId: uploadMedia
-      summary: Stores an upload. An image is turned upright, resized and stripped of metadata.
+      summary: Stores an image, or publishes a reel or a story of at most 500 MB.
+      description: An image is ready at once. A reel or a story is `processing`, and its URLs work from the moment
+        that it is `ready`. A story may be a photo. The parts may come in any order.
+      x-max-body-bytes: 500100000
       parameters:
         - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
@@ -250,6 +253,20 @@ paths:
                 file:
                   type: string
                   format: binary
+                caption:
+                  type: string
+                  description: At most 300 characters.
+                overlay:
+                  $ref: "#/components/schemas/ClipOverlay"
+                soundId:
+                  type: string
+                  format: uuid
+                soundMode:
+                  $ref: "#/components/schemas/ClipSoundMode"
+                trimStartSeconds:
+                  type: number
+                  minimum: 0
+                  description: Where the 60 seconds kept of a longer video start.
       responses:
         "201":
           description: The stored upload.
@@ -262,6 +279,7 @@ paths:
   /media/{id}:
     get:
       operationId: getMedia
+      summary: Only its author sees an image, or a clip that is not ready.
       parameters:
         - $ref: "#/components/parameters/Id"
       responses:
@@ -899,6 +917,214 @@ paths:
                 $ref: "#/components/schemas/Occasion"
         default:
           $ref: "#/components/responses/Problem"
+  /reels:
+    get:
+      operationId: listReels
+      parameters:
+        - name: authorId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: following
+          in: query
+          description: Only members whom the caller follows.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Ready reels, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClipPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /stories:
+    get:
+      operationId: listStories
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The caller's own stories, then those of each followed member, most recent author first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StoryGroupPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /clips/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getClip
+      summary: A ready reel or story. A story is visible to its author, the author's followers and admins.
+      responses:
+        "200":
+          description: The reel or story.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Clip"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteClip
+      summary: Removes the caller's own reel or story, in any status, and deletes its files.
+      responses:
+        "204":
+          description: The clip is removed.
+        default:
+          $ref: "#/components/responses/Problem"
+  /clips/{id}/view:
+    put:
+      operationId: recordClipView
+      summary: Counts each member once, and never the author.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The view is recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /stories/{id}/viewers:
+    get:
+      operationId: listStoryViewers
+      summary: For the story's author only.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Most recent first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StoryViewerPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /reels/{id}/like:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: likeReel
+      responses:
+        "204":
+          description: The caller likes the reel.
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: unlikeReel
+      responses:
+        "204":
+          description: The caller does not like the reel.
+        default:
+          $ref: "#/components/responses/Problem"
+  /reels/{id}/comments:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listReelComments
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReelCommentPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createReelComment
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReelCommentInput"
+      responses:
+        "201":
+          description: The comment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReelComment"
+        default:
+          $ref: "#/components/responses/Problem"
+  /reel-comments/{id}:
+    delete:
+      operationId: deleteReelComment
+      summary: Deletes a comment, as its author or the reel's author.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The comment is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /sounds:
+    get:
+      operationId: listSounds
+      responses:
+        "200":
+          description: The whole library, newest first, in one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SoundPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/sounds:
+    post:
+      operationId: createSound
+      summary: Adds the first 60 seconds of an audio file of at most 30 MB to the library.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - arabicName
+                - file
+              properties:
+                arabicName:
+                  type: string
+                  description: At most 40 characters.
+                englishName:
+                  type: string
+                  description: At most 40 characters. Defaults to the Arabic name.
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The sound.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sound"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/sounds/{id}:
+    delete:
+      operationId: deleteSound
+      summary: Withdraws a sound from the library. Published clips keep it.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The sound is withdrawn.
+        default:
+          $ref: "#/components/responses/Problem"
   /tables:
     get:
       operationId: listOpenTables
@@ -1108,6 +1334,12 @@ components:
         - occasion_not_approved
         - occasion_already_approved
         - occasion_ended
+        - unsupported_video
+        - damaged_video
+        - video_processing_failed
+        - story_limit_reached
+        - unknown_sound
+        - unsupported_sound
         - table_closed
         - table_full
         - table_blocked
@@ -1146,6 +1378,8 @@ components:
         - user
         - news
         - occasion
+        - reel
+        - story
     ResourceReference:
       type: object
       required:
@@ -1175,6 +1409,16 @@ components:
           $ref: "#/components/schemas/ResourceReference"
         occasion.changed:
           $ref: "#/components/schemas/ResourceReference"
+        media.changed:
+          $ref: "#/components/schemas/ResourceReference"
+        story.changed:
+          $ref: "#/components/schemas/ResourceReference"
+        reel.changed:
+          $ref: "#/components/schemas/ResourceReference"
+        reel.likes.changed:
+          $ref: "#/components/schemas/ReelCounts"
+        reel.comments.changed:
+          $ref: "#/components/schemas/ReelCounts"
         table.state:
           $ref: "#/components/schemas/GameTableState"
         table.phrase:
@@ -1193,6 +1437,8 @@ components:
         news.join:
           type: object
         occasion.join:
+          type: object
+        reel.join:
           type: object
         table.join:
           type: object
@@ -1715,7 +1961,7 @@ components:
         stories:
           type: array
           items:
-            type: object
+            $ref: "#/components/schemas/StoryGroup"
         news:
           type: array
           items:
@@ -1727,7 +1973,7 @@ components:
         reels:
           type: array
           items:
-            type: object
+            $ref: "#/components/schemas/Clip"
         topics:
           type: array
           items:
@@ -1736,10 +1982,14 @@ components:
       type: string
       enum:
         - image
+        - reel
+        - story
     MediaStatus:
       type: string
       enum:
+        - processing
         - ready
+        - failed
     Media:
       type: object
       required:
@@ -1766,6 +2016,11 @@ components:
         thumbUrl:
           type: string
           nullable: true
+        errorCode:
+          $ref: "#/components/schemas/ErrorCode"
+        expiresAt:
+          type: string
+          format: date-time
     Image:
       type: object
       required:
@@ -1792,6 +2047,9 @@ components:
         - user
         - news
         - occasion
+        - reel
+        - story
+        - reelComment
         - threadMessage
     ReportReason:
       type: string
@@ -1999,6 +2257,8 @@ components:
         - word_blocked
         - word_unblocked
         - tribe_edited
+        - sound_added
+        - sound_withdrawn
     AuditEntry:
       type: object
       required:
@@ -2184,6 +2444,7 @@ components:
         - occasions
         - reminders
         - requests
+        - reels
     NotificationSettings:
       type: object
       required:
@@ -2420,6 +2681,386 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Occasion"
+        nextCursor:
+          type: string
+          nullable: true
+    ClipKind:
+      type: string
+      enum:
+        - reel
+        - story
+    ClipSoundMode:
+      type: string
+      enum:
+        - mix
+        - replace
+    ClipFilter:
+      type: string
+      enum:
+        - original
+        - sunset
+        - palm
+        - sand
+        - night
+        - vintage
+        - rose
+        - mono
+    ClipFont:
+      type: string
+      enum:
+        - ruqaa
+        - kufi
+        - marhey
+        - rakkas
+        - tajawal
+    ClipTextColor:
+      type: string
+      enum:
+        - cream
+        - white
+        - gold
+        - mint
+        - green
+        - sky
+        - rose
+        - red
+        - black
+    ClipTextEffect:
+      type: string
+      enum:
+        - shadow
+        - label
+        - outline
+        - glow
+    ClipSticker:
+      type: string
+      enum:
+        - dallah
+        - finjan
+        - dates
+        - rose
+        - misbaha
+        - mabkhara
+        - oud
+        - sword
+        - tent
+        - oasis
+        - fort
+        - falcon
+        - camel
+        - crescent
+        - sun
+        - rings
+        - heart
+        - rain
+    ClipTransform:
+      type: object
+      description: The position of a layer's centre, as fractions of a 9:16 canvas from its top left corner.
+      required:
+        - x
+        - y
+        - scale
+        - rotationDegrees
+      properties:
+        x:
+          type: number
+          minimum: 0
+          maximum: 1
+        y:
+          type: number
+          minimum: 0
+          maximum: 1
+        scale:
+          type: number
+          minimum: 0.25
+          maximum: 4
+        rotationDegrees:
+          type: number
+          minimum: -180
+          maximum: 180
+    ClipText:
+      type: object
+      required:
+        - content
+        - font
+        - color
+        - effect
+      properties:
+        content:
+          type: string
+          maxLength: 2400
+          description: At most 120 characters.
+        font:
+          $ref: "#/components/schemas/ClipFont"
+        color:
+          $ref: "#/components/schemas/ClipTextColor"
+        effect:
+          $ref: "#/components/schemas/ClipTextEffect"
+    ClipLayer:
+      type: object
+      description: Has either `text` or `sticker`.
+      required:
+        - transform
+      properties:
+        transform:
+          $ref: "#/components/schemas/ClipTransform"
+        text:
+          $ref: "#/components/schemas/ClipText"
+        sticker:
+          $ref: "#/components/schemas/ClipSticker"
+    ClipOverlay:
+      type: object
+      description: What the app draws over the video. Later layers are in front.
+      required:
+        - filter
+        - layers
+      properties:
+        filter:
+          $ref: "#/components/schemas/ClipFilter"
+        layers:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/ClipLayer"
+    Clip:
+      type: object
+      description: A reel or a story.
+      required:
+        - id
+        - kind
+        - authorId
+        - author
+        - isAuthorFollowed
+        - videoUrl
+        - thumbUrl
+        - durationSeconds
+        - caption
+        - overlay
+        - soundId
+        - likeCount
+        - commentCount
+        - viewCount
+        - isLiked
+        - isViewed
+        - expiresAt
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ClipKind"
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/Member"
+        isAuthorFollowed:
+          type: boolean
+        videoUrl:
+          type: string
+        thumbUrl:
+          type: string
+        durationSeconds:
+          type: number
+          format: double
+        caption:
+          type: string
+        overlay:
+          $ref: "#/components/schemas/ClipOverlay"
+        soundId:
+          type: string
+          format: uuid
+          nullable: true
+        soundName:
+          $ref: "#/components/schemas/SoundName"
+        likeCount:
+          type: integer
+        commentCount:
+          type: integer
+        viewCount:
+          type: integer
+          description: A story's count is 0 for everyone but its author.
+        isLiked:
+          type: boolean
+        isViewed:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+    ClipPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Clip"
+        nextCursor:
+          type: string
+          nullable: true
+    StoryGroup:
+      type: object
+      description: The unexpired stories of one author, oldest first.
+      required:
+        - id
+        - author
+        - stories
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the newest story.
+        author:
+          $ref: "#/components/schemas/Member"
+        stories:
+          type: array
+          items:
+            $ref: "#/components/schemas/Clip"
+    StoryGroupPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StoryGroup"
+        nextCursor:
+          type: string
+          nullable: true
+    StoryViewer:
+      type: object
+      required:
+        - id
+        - member
+        - viewedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The member's id.
+        member:
+          $ref: "#/components/schemas/Member"
+        viewedAt:
+          type: string
+          format: date-time
+    StoryViewerPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StoryViewer"
+        nextCursor:
+          type: string
+          nullable: true
+    ReelCounts:
+      type: object
+      required:
+        - likeCount
+        - commentCount
+      properties:
+        likeCount:
+          type: integer
+        commentCount:
+          type: integer
+    ReelCommentInput:
+      type: object
+      required:
+        - text
+      properties:
+        text:
+          type: string
+          maxLength: 6000
+          description: At most 300 characters.
+    ReelComment:
+      type: object
+      required:
+        - id
+        - mediaId
+        - userId
+        - author
+        - text
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        mediaId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/Member"
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    ReelCommentPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReelComment"
+        nextCursor:
+          type: string
+          nullable: true
+    SoundName:
+      type: object
+      required:
+        - ar
+        - en
+      properties:
+        ar:
+          type: string
+        en:
+          type: string
+    Sound:
+      type: object
+      required:
+        - id
+        - name
+        - url
+        - durationSeconds
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/SoundName"
+        url:
+          type: string
+        durationSeconds:
+          type: number
+          format: double
+    SoundPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Sound"
         nextCursor:
           type: string
           nullable: true
