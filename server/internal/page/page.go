@@ -47,14 +47,19 @@ func DecodeCursor[K any](cursor *string, firstKey K) (K, error) {
 
 // Split returns the first Size rows, and the cursor of the next page if there are more.
 func Split[T, K any](rows []T, getKey func(T) K) (items []T, nextCursor *string, err error) {
-	if len(rows) <= Size {
+	return SplitAt(rows, Size, getKey)
+}
+
+// SplitAt is Split for a list with its own page size.
+func SplitAt[T, K any](rows []T, size int, getKey func(T) K) (items []T, nextCursor *string, err error) {
+	if len(rows) <= size {
 		return rows, nil, nil
 	}
-	encoded, err := json.Marshal(getKey(rows[Size-1]))
+	encoded, err := json.Marshal(getKey(rows[size-1]))
 	if err != nil {
 		return nil, nil, err
 	}
-	return rows[:Size], new(base64.RawURLEncoding.EncodeToString(encoded)), nil
+	return rows[:size], new(base64.RawURLEncoding.EncodeToString(encoded)), nil
 }
 
 // Result has the fields of every generated page type, so it converts to each of them:
