@@ -25,6 +25,8 @@ var memberNames = []string{
 
 // steps run in order. Each feature adds one.
 var steps = []func(ctx context.Context, tribe *Tribe) error{
+	loadTree,
+	loadFollows,
 	loadNews,
 	loadOccasions,
 	loadReels,

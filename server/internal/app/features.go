@@ -12,10 +12,13 @@ import (
 	"ezwa/server/internal/notification"
 	"ezwa/server/internal/occasion"
 	"ezwa/server/internal/platform"
+	"ezwa/server/internal/profile"
+	"ezwa/server/internal/search"
 	"ezwa/server/internal/sound"
 	"ezwa/server/internal/tables"
 	"ezwa/server/internal/thread"
 	"ezwa/server/internal/transcode"
+	"ezwa/server/internal/tree"
 	"ezwa/server/internal/tribe"
 )
 
@@ -48,7 +51,10 @@ type (
 	Occasions  = occasion.Service
 	Tables     = tables.Service
 	Sounds     = sound.Service
+	Profiles   = profile.Service
+	Searches   = search.Service
 	Threads    = thread.Service
+	Tree       = tree.Service
 	Tribe      = tribe.Service
 )
 
@@ -65,7 +71,10 @@ type Features struct {
 	*Occasions
 	*Tables
 	*Sounds
+	*Profiles
+	*Searches
 	*Threads
+	*Tree
 	*Tribe
 }
 
@@ -73,6 +82,9 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f := &Features{healthCheck: healthCheck{db: p.DB}}
 	f.Accounts = account.NewService(p, config.Accounts, adapters.SMS, adapters.Apple)
 	f.Tribe = tribe.NewService(p)
+	f.Tree = tree.NewService(p)
+	f.Profiles = profile.NewService(p)
+	f.Searches = search.NewService(p)
 	f.Inbox = inbox.NewService(p)
 	f.Moderation = moderation.NewService(p, adapters.Mailer)
 	f.Threads = thread.NewService(p)
