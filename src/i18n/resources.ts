@@ -6,6 +6,9 @@ import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
 import arThread from './ar/thread';
+import arProfile from './ar/profile';
+import arSearch from './ar/search';
+import arTree from './ar/tree';
 import arLegal from './ar/legal';
 import arModeration from './ar/moderation';
 import arNavigation from './ar/navigation';
@@ -19,6 +22,9 @@ import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
 import enThread from './en/thread';
+import enProfile from './en/profile';
+import enSearch from './en/search';
+import enTree from './en/tree';
 import enLegal from './en/legal';
 import enModeration from './en/moderation';
 import enNavigation from './en/navigation';
@@ -36,6 +42,9 @@ export const resources = {
     news: arNews,
     occasions: arOccasions,
     thread: arThread,
+    profile: arProfile,
+    search: arSearch,
+    tree: arTree,
     legal: arLegal,
     moderation: arModeration,
     navigation: arNavigation,
@@ -51,6 +60,9 @@ export const resources = {
     news: enNews,
     occasions: enOccasions,
     thread: enThread,
+    profile: enProfile,
+    search: enSearch,
+    tree: enTree,
     legal: enLegal,
     moderation: enModeration,
     navigation: enNavigation,

@@ -3,3 +3,6 @@ export { adminRoutes } from '../screens/admin/routes';
 export { legalRoutes } from '../screens/legal/routes';
 export { newsRoutes } from '../screens/news/routes';
 export { occasionRoutes } from '../screens/occasions/routes';
+export { profileRoutes } from '../screens/profile/routes';
+export { searchRoutes } from '../screens/search/routes';
+export { treeRoutes } from '../screens/tree/routes';

@@ -4,6 +4,7 @@ import { i18n } from '../../i18n/i18n';
 import type { ScreenName, ScreenParams } from '../../navigation/types';
 import type { TintName } from '../../theme/colors';
 import { OccasionQueue } from '../occasions/review/OccasionQueue';
+import { TreeQueue } from '../tree/requests/TreeQueue';
 
 export interface AdminQueue {
   /** The queue's key in the response of `GET /admin/queues`. */
@@ -27,6 +28,7 @@ type ScreenWithoutParams = {
 /** The segments of the admin panel, in order. */
 export const ADMIN_QUEUES: readonly AdminQueue[] = [
   { name: 'occasions', getLabel: () => i18n.t('title', { ns: 'occasions' }), Queue: OccasionQueue },
+  { name: 'tree', getLabel: () => i18n.t('review.queue', { ns: 'tree' }), Queue: TreeQueue },
 ];
 
 /** The rows of the admin tools screen, in order. */
@@ -37,5 +39,12 @@ export const ADMIN_TOOLS: readonly AdminTool[] = [
     getTitle: () => i18n.t('manageNews.title', { ns: 'admin' }),
     getSubtitle: () => i18n.t('manageNews.subtitle', { ns: 'admin' }),
     screen: 'NewsList',
+  },
+  {
+    icon: 'family-tree',
+    tint: 'green',
+    getTitle: () => i18n.t('import.toolTitle', { ns: 'tree' }),
+    getSubtitle: () => i18n.t('import.toolSubtitle', { ns: 'tree' }),
+    screen: 'TreeImport',
   },
 ];

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,9 @@ import { getErrorMessage } from '../../services/api/errorMessage';
 import { useAdapters } from '../../services/native/AdaptersProvider';
 import { logError } from '../../utils/logError';
 import { useIsOnline } from '../../utils/useIsOnline';
+import { BranchField } from '../tree/BranchField';
+import { useRequestLink } from '../tree/requests/queries';
+import type { TreeNode } from '../tree/types';
 import { AvatarEditor } from './AvatarEditor';
 import { LegalLinks } from './LegalLinks';
 import { displayNameSchema, MAX_NAME_LENGTH } from './profileRules';
@@ -35,6 +38,8 @@ export function ProfileSetupScreen(): ReactElement {
   const isOnline = useIsOnline();
   const signOut = useSignOut();
   const updateUser = useUpdateUser();
+  const requestLink = useRequestLink();
+  const [branch, setBranch] = useState<TreeNode | null>(null);
   const { control, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: '', acceptTerms: false },
@@ -48,10 +53,12 @@ export function ProfileSetupScreen(): ReactElement {
     );
   }, [setValue, storage]);
 
+  // A saved profile unmounts this screen, which would drop an onSuccess passed to mutate.
   const submit = handleSubmit((values) =>
-    updateUser.mutate(values, {
-      onError: (error) => setError('displayName', { message: getErrorMessage(error) }),
-    }),
+    updateUser.mutateAsync(values).then(
+      () => branch && requestLink.mutate(branch.id),
+      (error) => setError('displayName', { message: getErrorMessage(error) }),
+    ),
   );
 
   return (
@@ -85,6 +92,7 @@ export function ProfileSetupScreen(): ReactElement {
         textContentType="name"
         autoComplete="name"
       />
+      <BranchField value={branch} onChange={setBranch} />
       <View>
         <Controller
           control={control}

@@ -7,6 +7,7 @@ import { formatGregorianDate, formatHijriDate, formatWeekday } from '../../utils
 import { getGivenName } from '../../utils/text';
 import { useNow } from '../../utils/useNow';
 import { useToday } from '../../utils/useToday';
+import { SearchButton } from '../search/SearchButton';
 
 const MORNING_START_HOUR = 4;
 const MORNING_END_HOUR = 12;
@@ -29,6 +30,7 @@ export function HomeHeader(): ReactElement {
           {` · ${formatGregorianDate(today)}`}
         </>
       }
+      trailing={<SearchButton />}
     />
   );
 }
