@@ -917,6 +917,68 @@ paths:
                 $ref: "#/components/schemas/Occasion"
         default:
           $ref: "#/components/responses/Problem"
+  /users/{id}:
+    get:
+      operationId: getProfile
+      summary: A member who blocked the viewer is not found. Banned and pending members are visible to admins only.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Problem"
+  /users/{id}/follow:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: followUser
+      responses:
+        "204":
+          description: The viewer follows the member.
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: unfollowUser
+      responses:
+        "204":
+          description: The viewer does not follow the member.
+        default:
+          $ref: "#/components/responses/Problem"
+  /users/{id}/followers:
+    get:
+      operationId: listFollowers
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListedMemberPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /users/{id}/following:
+    get:
+      operationId: listFollowing
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListedMemberPage"
+        default:
+          $ref: "#/components/responses/Problem"
   /reels:
     get:
       operationId: listReels
@@ -1066,6 +1128,31 @@ paths:
       responses:
         "204":
           description: The comment is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /search:
+    get:
+      operationId: search
+      summary: Every word of `q` must start a word of the result, in any common spelling.
+      parameters:
+        - name: q
+          in: query
+          required: true
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/TargetType"
+      responses:
+        "200":
+          description: Grouped by type. At most 10 results of each type, or 50 with `type`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SearchResults"
         default:
           $ref: "#/components/responses/Problem"
   /sounds:
@@ -1223,6 +1310,284 @@ paths:
           description: The message is deleted.
         default:
           $ref: "#/components/responses/Problem"
+  /tree/nodes:
+    get:
+      operationId: listTreeNodes
+      parameters:
+        - name: parentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The children of `parentId` by name, or the root without it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeNodePage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /tree/nodes/{id}:
+    get:
+      operationId: getTreeNode
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The node and its ancestors.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeNodeDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /tree/nodes/{id}/members:
+    get:
+      operationId: listTreeNodeMembers
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The members of the node and its descendants who chose to appear, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListedMemberPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /tree/link-requests:
+    post:
+      operationId: createTreeLinkRequest
+      summary: Replaces the member's pending link request. The current link stays until approval.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TreeLinkRequestInput"
+      responses:
+        "201":
+          description: The pending request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeRequest"
+        default:
+          $ref: "#/components/responses/Problem"
+  /tree/proposals:
+    post:
+      operationId: createTreeProposal
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TreeProposalInput"
+      responses:
+        "201":
+          description: The pending request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeRequest"
+        default:
+          $ref: "#/components/responses/Problem"
+  /tree/requests/{id}:
+    delete:
+      operationId: withdrawTreeRequest
+      summary: Withdraws the member's own pending request.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The request is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/tree-requests:
+    get:
+      operationId: listMyTreeRequests
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The member's requests in every status, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeRequestPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/tree-link:
+    delete:
+      operationId: deleteTreeLink
+      responses:
+        "204":
+          description: The member is linked to no node.
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/requests:
+    get:
+      operationId: listPendingTreeRequests
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeRequestPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/requests/{id}/approve:
+    post:
+      operationId: approveTreeRequest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The request is applied.
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/requests/{id}/reject:
+    post:
+      operationId: rejectTreeRequest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TreeRequestRejection"
+      responses:
+        "204":
+          description: The request is rejected.
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/nodes:
+    post:
+      operationId: createTreeNode
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TreeNodeInput"
+      responses:
+        "201":
+          description: The node, one level below its parent.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeNode"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/nodes/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    patch:
+      operationId: updateTreeNode
+      summary: Renames a node, or moves it with its descendants to another parent of the same level.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TreeNodeUpdate"
+      responses:
+        "200":
+          description: The updated node.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeNode"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteTreeNode
+      summary: Deletes a node and its descendants, unless any of them has members.
+      responses:
+        "204":
+          description: The node is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/imports:
+    post:
+      operationId: importTree
+      x-max-body-bytes: 10551296
+      summary: Adds the nodes of an .xlsx or UTF-8 .csv file. If any row has an error, it adds none.
+      parameters:
+        - name: dryRun
+          in: query
+          schema:
+            type: boolean
+            default: false
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: What was created, or with `dryRun` what would be.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TreeImportResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/export:
+    get:
+      operationId: exportTree
+      parameters:
+        - name: format
+          in: query
+          schema:
+            $ref: "#/components/schemas/TreeExportFormat"
+      responses:
+        "200":
+          description: The tree in the import format, as .xlsx unless `format` says otherwise.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/tree/template:
+    get:
+      operationId: getTreeTemplate
+      responses:
+        "200":
+          description: An .xlsx file with only the header row.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
 components:
   securitySchemes:
     bearerAuth:
@@ -1349,6 +1714,22 @@ components:
         - table_removed
         - illegal_move
         - stale_move
+        - tree_cycle
+        - tree_wrong_level
+        - tree_duplicate_name
+        - tree_invalid_name
+        - tree_node_has_members
+        - tree_already_linked
+        - tree_proposal_unchanged
+        - tree_too_many_proposals
+        - tree_request_not_pending
+        - import_file_too_large
+        - import_too_many_rows
+        - import_invalid_encoding
+        - import_unreadable_file
+        - import_header_not_found
+        - import_duplicate_column
+        - import_no_rows
     Member:
       type: object
       description: What any member may see of another.
@@ -1380,6 +1761,7 @@ components:
         - occasion
         - reel
         - story
+        - treeNode
     ResourceReference:
       type: object
       required:
@@ -2259,6 +2641,12 @@ components:
         - tribe_edited
         - sound_added
         - sound_withdrawn
+        - tree_node_added
+        - tree_node_edited
+        - tree_node_deleted
+        - tree_imported
+        - tree_request_approved
+        - tree_request_rejected
     AuditEntry:
       type: object
       required:
@@ -2444,6 +2832,7 @@ components:
         - occasions
         - reminders
         - requests
+        - follows
         - reels
     NotificationSettings:
       type: object
@@ -2681,6 +3070,71 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Occasion"
+        nextCursor:
+          type: string
+          nullable: true
+    Profile:
+      type: object
+      description: While `isBlocked`, only `member` has content.
+      required:
+        - member
+        - lineage
+        - treePath
+        - showInTree
+        - followerCount
+        - followingCount
+        - isFollowing
+        - isFollower
+        - isBlocked
+      properties:
+        member:
+          $ref: "#/components/schemas/Member"
+        lineage:
+          type: string
+        treePath:
+          $ref: "#/components/schemas/TreePath"
+        showInTree:
+          type: boolean
+          description: When false, other members get `treePath` down to the branch only.
+        commonNode:
+          $ref: "#/components/schemas/TreePathNode"
+        followerCount:
+          type: integer
+        followingCount:
+          type: integer
+        isFollowing:
+          type: boolean
+          description: The viewer follows the member.
+        isFollower:
+          type: boolean
+          description: The member follows the viewer.
+        isBlocked:
+          type: boolean
+          description: The viewer blocked the member.
+    ListedMember:
+      type: object
+      required:
+        - member
+        - lineage
+        - isFollowing
+      properties:
+        member:
+          $ref: "#/components/schemas/Member"
+        lineage:
+          type: string
+        isFollowing:
+          type: boolean
+          description: The viewer follows the member.
+    ListedMemberPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ListedMember"
         nextCursor:
           type: string
           nullable: true
@@ -3023,6 +3477,50 @@ components:
         nextCursor:
           type: string
           nullable: true
+    SearchResult:
+      type: object
+      required:
+        - targetType
+        - targetId
+        - title
+        - subtitle
+        - kind
+      properties:
+        targetType:
+          $ref: "#/components/schemas/TargetType"
+        targetId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subtitle:
+          type: string
+        kind:
+          type: string
+          description: The target's own type, such as a tree level or `condolence`.
+        date:
+          type: string
+          format: date
+        member:
+          $ref: "#/components/schemas/Member"
+    SearchResults:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - isApproximate
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SearchResult"
+        nextCursor:
+          type: string
+          nullable: true
+          description: "Always null: narrow the query instead."
+        isApproximate:
+          type: boolean
+          description: Nothing matched, so the items are similarly spelled.
     SoundName:
       type: object
       required:
@@ -3379,3 +3877,305 @@ components:
         nextCursor:
           type: string
           nullable: true
+    TreeLevel:
+      type: string
+      enum:
+        - tribe
+        - branch
+        - subclan
+        - family
+    TreeNode:
+      type: object
+      required:
+        - id
+        - parentId
+        - name
+        - level
+        - memberCount
+        - hasChildren
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        level:
+          $ref: "#/components/schemas/TreeLevel"
+        memberCount:
+          type: integer
+          description: Includes descendants and members who do not appear.
+        hasChildren:
+          type: boolean
+    TreeNodePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TreeNode"
+        nextCursor:
+          type: string
+          nullable: true
+    TreeNodeDetail:
+      type: object
+      required:
+        - node
+        - ancestors
+        - visibleMemberCount
+        - pendingLinkRequestId
+      properties:
+        node:
+          $ref: "#/components/schemas/TreeNode"
+        ancestors:
+          type: array
+          description: From the root to the parent.
+          items:
+            $ref: "#/components/schemas/TreeNode"
+        visibleMemberCount:
+          type: integer
+        pendingLinkRequestId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The viewer's request for this node.
+    TreePathNode:
+      type: object
+      required:
+        - id
+        - name
+        - level
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        level:
+          $ref: "#/components/schemas/TreeLevel"
+    TreePath:
+      type: array
+      description: From the root to a node.
+      items:
+        $ref: "#/components/schemas/TreePathNode"
+    TreeNodeInput:
+      type: object
+      required:
+        - parentId
+        - name
+      properties:
+        parentId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 1200
+          description: At most 60 characters.
+    TreeNodeUpdate:
+      type: object
+      properties:
+        parentId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 1200
+          description: At most 60 characters.
+    TreeLinkRequestInput:
+      type: object
+      required:
+        - nodeId
+      properties:
+        nodeId:
+          type: string
+          format: uuid
+    TreeProposalKind:
+      type: string
+      enum:
+        - addition
+        - correction
+    TreeProposalInput:
+      type: object
+      required:
+        - kind
+        - nodeId
+        - name
+      properties:
+        kind:
+          $ref: "#/components/schemas/TreeProposalKind"
+        nodeId:
+          type: string
+          format: uuid
+          description: The parent of an addition, or the node to correct.
+        name:
+          type: string
+          maxLength: 1200
+          description: At most 60 characters.
+        parentId:
+          type: string
+          format: uuid
+          description: The parent to which a correction moves the node.
+        note:
+          type: string
+          maxLength: 6000
+          description: At most 300 characters.
+    TreeRequestKind:
+      type: string
+      enum:
+        - link
+        - addition
+        - correction
+    TreeRequestStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+    TreeRequest:
+      type: object
+      description: Text that does not apply to the kind is empty.
+      required:
+        - id
+        - kind
+        - status
+        - userId
+        - nodeId
+        - member
+        - lineage
+        - path
+        - name
+        - newParentPath
+        - note
+        - rejectionReason
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/TreeRequestKind"
+        status:
+          $ref: "#/components/schemas/TreeRequestStatus"
+        userId:
+          type: string
+          format: uuid
+        nodeId:
+          type: string
+          format: uuid
+        member:
+          $ref: "#/components/schemas/Member"
+        lineage:
+          type: string
+        path:
+          $ref: "#/components/schemas/TreePath"
+        name:
+          type: string
+        newParentPath:
+          $ref: "#/components/schemas/TreePath"
+        note:
+          type: string
+        rejectionReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    TreeRequestPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TreeRequest"
+        nextCursor:
+          type: string
+          nullable: true
+    TreeRequestRejection:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 6000
+          description: At most 300 characters.
+    TreeExportFormat:
+      type: string
+      enum:
+        - xlsx
+        - csv
+    TreeImportErrorCode:
+      type: string
+      enum:
+        - missing_name
+        - invalid_name
+        - name_too_long
+        - malformed_row
+    TreeImportError:
+      type: object
+      required:
+        - sheet
+        - row
+        - level
+        - code
+        - value
+      properties:
+        sheet:
+          type: string
+          description: Empty for a .csv file.
+        row:
+          type: integer
+          description: Starts at 1, as in a spreadsheet program.
+        level:
+          $ref: "#/components/schemas/TreeLevel"
+        code:
+          $ref: "#/components/schemas/TreeImportErrorCode"
+        value:
+          type: string
+    TreeImportResult:
+      type: object
+      required:
+        - createdCount
+        - errors
+        - errorCount
+        - rowCount
+        - branchCount
+        - subclanCount
+        - familyCount
+        - preview
+      properties:
+        createdCount:
+          type: integer
+          description: 0 when there are errors.
+        errors:
+          type: array
+          description: The first 100.
+          items:
+            $ref: "#/components/schemas/TreeImportError"
+        errorCount:
+          type: integer
+        rowCount:
+          type: integer
+          description: Valid rows.
+        branchCount:
+          type: integer
+          description: New branches.
+        subclanCount:
+          type: integer
+          description: New sub-clans.
+        familyCount:
+          type: integer
+          description: New families.
+        preview:
+          type: array
+          description: The names in the first 20 rows that add a node.
+          items:
+            type: array
+            items:
+              type: string
