@@ -2,12 +2,14 @@
 // With --check it writes nothing, and fails if a generated file is out of date.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import openapiTypescript, { astToString } from 'openapi-typescript';
 import { parse, stringify } from 'yaml';
 
 type YamlMap = Record<string, unknown>;
+type LegalDocument = { title: string; sections: Record<string, { heading: string; body: string }> };
 
 const API_DIRECTORY = 'server/api';
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
@@ -75,11 +77,26 @@ async function generateTypeScript(contract: string): Promise<string> {
   return `// ${NOTICE}\n${astToString(await openapiTypescript(contract, { defaultNonNullable: false }))}`;
 }
 
+/** Copies the app's terms and privacy policy for the server's public pages. */
+function generateLegalText(): string {
+  const loadModule = createRequire(import.meta.url);
+  const languages = ['ar', 'en'].map((language) => {
+    const documents: Record<string, LegalDocument> = loadModule(`../src/i18n/${language}/legal.ts`).default;
+    const entries = Object.entries(documents).map(([name, { title, sections }]) => [
+      name,
+      { title, sections: Object.values(sections) },
+    ]);
+    return [language, Object.fromEntries(entries)];
+  });
+  return `${JSON.stringify(Object.fromEntries(languages), null, 2)}\n`;
+}
+
 const contract = joinFragments();
 const outputs = {
   [join(API_DIRECTORY, 'openapi.yaml')]: contract,
   [join(API_DIRECTORY, 'api.gen.go')]: generateGo(contract),
   'src/services/api/schema.gen.ts': await generateTypeScript(contract),
+  'server/internal/site/legal.gen.json': generateLegalText(),
 };
 
 for (const [file, content] of Object.entries(outputs)) {

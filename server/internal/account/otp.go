@@ -120,24 +120,30 @@ func (s *Service) countEvent(ctx context.Context, tx *database.Tx, action otpAct
 
 // VerifyOtp exchanges a code for a session.
 func (s *Service) VerifyOtp(ctx context.Context, request api.VerifyOtpRequestObject) (api.VerifyOtpResponseObject, error) {
-	number, err := phone.ParseMobile("phone", request.Body.Phone)
+	started, err := s.SignInWithCode(ctx, request.Body.Phone, request.Body.Code)
+	return api.VerifyOtp200JSONResponse(started), err
+}
+
+// SignInWithCode counts an attempt and, if typedCode is right, starts a session.
+func (s *Service) SignInWithCode(ctx context.Context, typedPhone, typedCode string) (api.Session, error) {
+	number, err := phone.ParseMobile("phone", typedPhone)
 	if err != nil {
-		return nil, err
+		return api.Session{}, err
 	}
 	// The attempt commits first, so that a wrong code stays counted.
 	err = s.DB.Transact(ctx, func(tx *database.Tx) error { return s.countEvent(ctx, tx, verifyAction, number.E164, attemptLimit) })
 	if err != nil {
-		return nil, err
+		return api.Session{}, err
 	}
 	var started api.Session
 	err = s.DB.Transact(ctx, func(tx *database.Tx) error {
-		if err := s.consumeCode(ctx, tx, number.E164, extractDigits(request.Body.Code)); err != nil {
+		if err := s.consumeCode(ctx, tx, number.E164, extractDigits(typedCode)); err != nil {
 			return err
 		}
 		started, err = s.startSession(ctx, tx, phoneColumn, number.E164)
 		return err
 	})
-	return api.VerifyOtp200JSONResponse(started), err
+	return started, err
 }
 
 func extractDigits(typed string) string {

@@ -14,6 +14,7 @@ import (
 	"ezwa/server/internal/platform"
 	"ezwa/server/internal/profile"
 	"ezwa/server/internal/search"
+	"ezwa/server/internal/site"
 	"ezwa/server/internal/sound"
 	"ezwa/server/internal/tables"
 	"ezwa/server/internal/thread"
@@ -28,6 +29,7 @@ type Config struct {
 	Port     int    `env:"PORT" envDefault:"8080"`
 	Platform platform.Config
 	Accounts account.Config
+	Site     site.Config
 }
 
 // Adapters reach the outside world. Each entry point passes its own.
@@ -85,6 +87,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Tree = tree.NewService(p)
 	f.Profiles = profile.NewService(p)
 	f.Searches = search.NewService(p)
+	site.Mount(p, config.Site, f.Tribe, f.Accounts)
 	f.Inbox = inbox.NewService(p)
 	f.Moderation = moderation.NewService(p, adapters.Mailer)
 	f.Threads = thread.NewService(p)
