@@ -1,6 +1,6 @@
 // Command dev runs the server with fakes, on a database that it creates and migrates.
 //
-//	dev        serves
+//	dev        serves; with -livekit, also runs the media server
 //	dev demo   loads demo data
 //	dev drop   removes the database and its Redis keys
 package main
@@ -24,6 +24,8 @@ import (
 	"ezwa/server/internal/database"
 )
 
+var hasLiveKit = flag.Bool("livekit", false, "also run the media server")
+
 func main() {
 	flag.Parse()
 	if err := runCommand(flag.Arg(0)); err != nil {
@@ -42,6 +44,7 @@ func runCommand(command string) error {
 	slog.SetLogLoggerLevel(config.LogLevel)
 	switch command {
 	case "":
+		config.LiveKit.IsEnabled = *hasLiveKit
 		return runWithServer(ctx, config, serve)
 	case "demo":
 		return runWithServer(ctx, config, demo.Load)

@@ -23,6 +23,7 @@ func loadAdapters(ctx context.Context) (app.Adapters, error) {
 		loadGateways(&adapters),
 		loadApple(ctx, &adapters),
 		loadMailer(&adapters),
+		env.Parse(&adapters.LiveKit),
 	)
 	return adapters, err
 }

@@ -14,6 +14,7 @@ import (
 // Config is the app's settings and the dev server's own.
 type Config struct {
 	App           app.Config
+	LiveKit       LiveKitConfig
 	PreviewOrigin string     `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:8081"`
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	// PushGatewayURL, if set, receives pushes in place of the fake.

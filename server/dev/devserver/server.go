@@ -3,10 +3,12 @@ package devserver
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"net/http"
 
 	"ezwa/server/dev/fake"
+	"ezwa/server/dev/livekit"
 	"ezwa/server/internal/app"
 	"ezwa/server/internal/gateway"
 	"ezwa/server/internal/notification"
@@ -21,6 +23,8 @@ type Server struct {
 	Pushes *fake.Pushes
 	Mailer *fake.Mailer
 	Apple  *fake.AppleIssuer
+
+	liveKit *livekit.Server
 }
 
 // Option replaces a fake or a setting before the app starts.
@@ -29,15 +33,19 @@ type Option func(config *app.Config, adapters *app.Adapters)
 // Start runs the app on a migrated database.
 func Start(ctx context.Context, config Config, logger *slog.Logger, options ...Option) (*Server, error) {
 	s := &Server{Config: config, Clock: &fake.Clock{}, SMS: &fake.SMS{Logger: logger}, Pushes: &fake.Pushes{}, Mailer: &fake.Mailer{}}
-	var err error
+	liveKitConfig, err := s.prepareLiveKit()
+	if err != nil {
+		return nil, err
+	}
 	if s.Apple, err = fake.StartAppleIssuer(ctx, s.Clock); err != nil {
 		return nil, err
 	}
 	adapters := app.Adapters{
-		SMS:    s.SMS,
-		Pushes: s.Pushes,
-		Apple:  s.Apple.Client,
-		Mailer: s.Mailer,
+		SMS:     s.SMS,
+		Pushes:  s.Pushes,
+		Apple:   s.Apple.Client,
+		Mailer:  s.Mailer,
+		LiveKit: liveKitConfig,
 	}
 	if config.PushGatewayURL != "" {
 		adapters.Pushes = notification.PushGateway{Client: gateway.Client{URL: config.PushGatewayURL}}
@@ -50,6 +58,7 @@ func Start(ctx context.Context, config Config, logger *slog.Logger, options ...O
 		return nil, err
 	}
 	s.mountRoutes()
+	s.startLiveKit(ctx)
 	s.Handler = allowOrigin(s.Handler, config.PreviewOrigin)
 	return s, nil
 }
@@ -57,7 +66,7 @@ func Start(ctx context.Context, config Config, logger *slog.Logger, options ...O
 // Close stops the app and the fakes.
 func (s *Server) Close() error {
 	defer s.Apple.Close()
-	return s.App.Close()
+	return errors.Join(s.App.Close(), s.stopLiveKit())
 }
 
 // allowOrigin lets the browser preview, and no other page, call the API.

@@ -29,8 +29,8 @@ func (s *Server) encodeConfig() (string, error) {
 			"stun_servers":              []string{netip.AddrPortFrom(mediaAddress, 3478).String()},
 		},
 		"room":    map[string]any{"departure_timeout": departureTimeoutSeconds},
-		"keys":    map[string]string{APIKey: s.apiSecret},
-		"webhook": map[string]any{"api_key": APIKey, "urls": []string{s.options.WebhookURL}},
+		"keys":    map[string]string{apiKey: s.apiSecret},
+		"webhook": map[string]any{"api_key": apiKey, "urls": []string{s.options.WebhookURL}},
 		"logging": map[string]any{"level": "error"},
 	})
 	if err != nil {

@@ -9,18 +9,21 @@ import (
 	"fmt"
 	"net"
 	"net/netip"
+	"net/url"
 	"os"
 	"os/exec"
 	"path/filepath"
 	"strings"
 	"sync"
 	"time"
+
+	"ezwa/server/internal/rtc"
 )
 
-// APIKey names the key pair that the server is configured with.
-const APIKey = "ezwa-dev"
-
-const readinessPollInterval = 20 * time.Millisecond
+const (
+	apiKey                = "ezwa-dev"
+	readinessPollInterval = 20 * time.Millisecond
+)
 
 var loopbackAddress = netip.MustParseAddr("127.0.0.1")
 
@@ -61,14 +64,13 @@ func NewServer(options Options) (*Server, error) {
 	return &Server{options: options, httpPort: httpPort, udpPort: udpPort, apiSecret: rand.Text() + rand.Text()}, nil
 }
 
-// URL returns the address of the HTTP API and of signalling.
-func (s *Server) URL() string { return "http://" + s.getHTTPAddress() }
+// GetClientConfig returns the address and the keys with which the app server reaches this server.
+func (s *Server) GetClientConfig() rtc.Config {
+	return rtc.Config{URL: url.URL{Scheme: "http", Host: s.getHTTPAddress()}, APIKey: apiKey, APISecret: s.apiSecret}
+}
 
-// APISecret returns the secret that belongs to APIKey.
-func (s *Server) APISecret() string { return s.apiSecret }
-
-// UDPPort returns the port that carries media.
-func (s *Server) UDPPort() int { return s.udpPort }
+// GetUDPPort returns the port that carries media.
+func (s *Server) GetUDPPort() int { return s.udpPort }
 
 // Start returns when LiveKit accepts connections. Its first call on a machine compiles LiveKit,
 // which takes a minute or two. Starting a running server does nothing.

@@ -3,6 +3,7 @@ package app
 import (
 	"ezwa/server/internal/account"
 	"ezwa/server/internal/apple"
+	"ezwa/server/internal/chat"
 	"ezwa/server/internal/clip"
 	"ezwa/server/internal/home"
 	"ezwa/server/internal/inbox"
@@ -13,6 +14,8 @@ import (
 	"ezwa/server/internal/occasion"
 	"ezwa/server/internal/platform"
 	"ezwa/server/internal/profile"
+	"ezwa/server/internal/rooms"
+	"ezwa/server/internal/rtc"
 	"ezwa/server/internal/search"
 	"ezwa/server/internal/site"
 	"ezwa/server/internal/sound"
@@ -39,6 +42,8 @@ type Adapters struct {
 	// Apple and Mailer are nil when they are not configured.
 	Apple  *apple.Client
 	Mailer moderation.Mailer
+	// LiveKit is the zero value when no media server runs.
+	LiveKit rtc.Config
 }
 
 // The aliases give each embedded service its own field name.
@@ -51,6 +56,8 @@ type (
 	Moderation = moderation.Service
 	News       = news.Service
 	Occasions  = occasion.Service
+	Rooms      = rooms.Service
+	RTC        = rtc.Service
 	Tables     = tables.Service
 	Sounds     = sound.Service
 	Profiles   = profile.Service
@@ -71,6 +78,8 @@ type Features struct {
 	*Moderation
 	*News
 	*Occasions
+	*Rooms
+	*RTC
 	*Tables
 	*Sounds
 	*Profiles
@@ -93,6 +102,9 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Threads = thread.NewService(p)
 	f.News = news.NewService(p, f.Threads)
 	f.Occasions = occasion.NewService(p, f.Threads)
+	f.RTC = rtc.NewService(p, adapters.LiveKit)
+	chatService := chat.NewService(p)
+	f.Rooms = rooms.NewService(p, f.RTC, chatService)
 	f.Tables = tables.NewService(p)
 	f.Sounds = sound.NewService(p, transcoder)
 	f.Clips = clip.NewService(p, transcoder, f.Sounds)
