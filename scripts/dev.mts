@@ -36,7 +36,7 @@ console.log(`
 
 const { result } = concurrently(
   [
-    { name: 'server', command: 'go -C server run ./dev', env: { PREVIEW_ORIGIN: metroUrl } },
+    { name: 'server', command: 'go -C server run ./dev -livekit', env: { PREVIEW_ORIGIN: metroUrl } },
     { name: 'metro', command: `react-native start --no-interactive --host ${host} --port ${metroPort}` },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['green', 'cyan'] },

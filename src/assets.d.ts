@@ -8,3 +8,13 @@ declare module '*.jpg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp3' {
+  const assetId: number;
+  export default assetId;
+}

@@ -32,6 +32,7 @@ function createFakeClient(media: FakeRealtimeMedia): FakeMediaClient {
       }
       client.store.setState({ status: 'connected', remoteVideo: blankVideo });
     },
+    disconnect: async () => client.store.setState({ status: 'disconnected', remoteVideo: null }),
     setMicrophoneEnabled: (isEnabled) => {
       client.isMicrophoneEnabled = isEnabled;
     },

@@ -1,6 +1,8 @@
 import arApi from './ar/api';
 import arAuth from './ar/auth';
+import arChat from './ar/chat';
 import arCommon from './ar/common';
+import arRooms from './ar/rooms';
 import arAdmin from './ar/admin';
 import arHome from './ar/home';
 import arNews from './ar/news';
@@ -16,7 +18,9 @@ import arNotifications from './ar/notifications';
 import arSettings from './ar/settings';
 import enApi from './en/api';
 import enAuth from './en/auth';
+import enChat from './en/chat';
 import enCommon from './en/common';
+import enRooms from './en/rooms';
 import enAdmin from './en/admin';
 import enHome from './en/home';
 import enNews from './en/news';
@@ -36,7 +40,9 @@ export const resources = {
   ar: {
     api: arApi,
     auth: arAuth,
+    chat: arChat,
     common: arCommon,
+    rooms: arRooms,
     admin: arAdmin,
     home: arHome,
     news: arNews,
@@ -54,7 +60,9 @@ export const resources = {
   en: {
     api: enApi,
     auth: enAuth,
+    chat: enChat,
     common: enCommon,
+    rooms: enRooms,
     admin: enAdmin,
     home: enHome,
     news: enNews,

@@ -8,6 +8,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { LiveScreen } from '../screens/live/LiveScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ReelsScreen } from '../screens/reels/ReelsScreen';
+import { TabRoomDock } from '../screens/rooms/RoomDock';
 import { RoomsScreen } from '../screens/rooms/RoomsScreen';
 import { DarkThemeProvider, ThemeProvider } from '../theme/theme';
 import { TabBar } from './TabBar';
@@ -31,6 +32,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   const Provider = isOverVideo ? DarkThemeProvider : ThemeProvider;
   return (
     <Provider>
+      <TabRoomDock />
       <TabBar {...props} />
     </Provider>
   );

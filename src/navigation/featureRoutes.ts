@@ -6,3 +6,4 @@ export { occasionRoutes } from '../screens/occasions/routes';
 export { profileRoutes } from '../screens/profile/routes';
 export { searchRoutes } from '../screens/search/routes';
 export { treeRoutes } from '../screens/tree/routes';
+export { roomRoutes } from '../screens/rooms/routes';

@@ -15,6 +15,7 @@ import type { LocalVideoTrack, RemoteTrack, RoomOptions, VideoCaptureOptions } f
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
+import { logError } from '../../utils/logError';
 import { initialMediaState } from '../native/realtimeMedia';
 import type { MediaClient, MediaState, MediaVideo } from '../native/realtimeMedia';
 import type { LiveKitPlatform, TrackViewProps } from './liveKitPlatform';
@@ -64,6 +65,10 @@ export class LiveKitClient implements MediaClient {
 
   connect(serverUrl: string, token: string): Promise<void> {
     return this.room.connect(serverUrl, token);
+  }
+
+  disconnect(): Promise<void> {
+    return this.room.disconnect();
   }
 
   setMicrophoneEnabled(isEnabled: boolean): void {
@@ -135,7 +140,7 @@ export class LiveKitClient implements MediaClient {
       .then(
         () => this.store.setState({ hasPublishError: false }),
         (error: unknown) => {
-          console.warn('Failed to publish local media', error);
+          logError('Publishing local media', error);
           this.store.setState({ hasPublishError: true });
         },
       );

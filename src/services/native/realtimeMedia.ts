@@ -39,6 +39,7 @@ export interface MediaClient {
   store: StoreApi<MediaState>;
   /** May be called again after a failure or a disconnection. */
   connect(serverUrl: string, token: string): Promise<void>;
+  disconnect(): Promise<void>;
   /** The microphone is published while it is enabled here and the server permits it. */
   setMicrophoneEnabled(isEnabled: boolean): void;
   /** Sets `localVideo`, also before `connect`. The camera is published once the server permits it. */

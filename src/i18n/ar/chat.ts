@@ -1,0 +1,7 @@
+export default {
+  title: 'الدردشة',
+  placeholder: 'اكتب…',
+  write: 'اكتب رسالة',
+  newMessages: 'رسائل جديدة',
+  memberMessage: '{{name}}: {{text}}',
+};
