@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'lottie-react-native',
   'standard-navigation',
   'uuid',
+  'yaml',
 ];
 
 module.exports = {

@@ -5,6 +5,7 @@ import { version as appVersion } from '../package.json';
 import { App } from '../src/App';
 import { useSettingsStore } from '../src/store/settings';
 import { DEV_SERVER_PORT } from './devServer';
+import { createDevAppleSignIn } from './fakes/devAppleSignIn';
 import { createPreviewAdapters } from './fakes/createPreviewAdapters';
 import { loadPreviewFonts } from './loadPreviewFonts';
 
@@ -18,7 +19,10 @@ globalThis.ezwaSettings = useSettingsStore;
 const serverUrl =
   new URLSearchParams(window.location.search).get('server') ??
   `http://${window.location.hostname}:${DEV_SERVER_PORT}`;
-const adapters = createPreviewAdapters({ serverUrl, appVersion });
+const adapters = {
+  ...createPreviewAdapters({ serverUrl, appVersion }),
+  appleSignIn: createDevAppleSignIn(serverUrl),
+};
 
 loadPreviewFonts().then(() => {
   createRoot(document.getElementById('root') as HTMLElement).render(<App adapters={adapters} />);

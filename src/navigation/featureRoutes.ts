@@ -7,3 +7,6 @@ export { profileRoutes } from '../screens/profile/routes';
 export { searchRoutes } from '../screens/search/routes';
 export { treeRoutes } from '../screens/tree/routes';
 export { roomRoutes } from '../screens/rooms/routes';
+export { moderationRoutes } from '../screens/moderation/routes';
+export { notificationRoutes } from '../screens/notifications/routes';
+export { settingsRoutes } from '../screens/settings/routes';

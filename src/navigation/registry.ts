@@ -19,3 +19,7 @@ export const MORE_CARDS = features.flatMap(({ moreCards = [] }) => moreCards);
 export const TARGET_PATH_BUILDERS = new Map<string, (target: Target) => string>(
   features.flatMap(({ targets = {} }) => Object.entries(targets)),
 );
+
+export function canOpenTarget(targetType: string): boolean {
+  return TARGET_PATH_BUILDERS.has(targetType);
+}

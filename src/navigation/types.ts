@@ -36,6 +36,8 @@ export interface Target {
   targetId: string;
   /** The part of the target to show, such as a reply. */
   itemId?: string;
+  /** The notification that led here, which opening the target marks as read. */
+  notificationId?: string;
 }
 
 export interface ScreenDefinition<Name extends ScreenName> {

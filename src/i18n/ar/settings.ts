@@ -13,8 +13,7 @@ export default {
     lineage: 'النسب',
     lineagePlaceholder: 'بن ناصر بن عبدالله بن حمدان',
     lineageHint: 'يظهر تحت اسمك في ملفك',
-    phone: 'رقم الجوال',
-    phoneHint: 'ما يظهر لأي عضو',
+    phoneHint: 'رقم جوالك ما يظهر لأي عضو',
     saved: 'تم حفظ التعديلات',
   },
   language: { title: 'اللغة', ar: 'العربية', en: 'English' },
@@ -24,7 +23,6 @@ export default {
     standard: 'عادي',
     large: 'كبير',
     largest: 'أكبر',
-    sample: 'حيّاكم الله في مجلس ربعكم',
   },
   contact: {
     title: 'تواصل معنا',

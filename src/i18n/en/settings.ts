@@ -13,8 +13,7 @@ export default {
     lineage: 'Lineage',
     lineagePlaceholder: 'bin Nasser bin Abdullah bin Hamdan',
     lineageHint: 'Shown under your name on your profile',
-    phone: 'Mobile number',
-    phoneHint: 'Never shown to other members',
+    phoneHint: 'Your number is never shown to other members',
     saved: 'Changes saved',
   },
   language: { title: 'Language', ar: 'العربية', en: 'English' },
@@ -24,7 +23,6 @@ export default {
     standard: 'Standard',
     large: 'Large',
     largest: 'Largest',
-    sample: 'Welcome to your tribe’s majlis',
   },
   contact: {
     title: 'Contact us',

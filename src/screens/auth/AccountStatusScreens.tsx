@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -15,10 +15,7 @@ import { DeleteAccountRow } from './DeleteAccountRow';
 import { LegalLinks } from './LegalLinks';
 import { useSignOut } from './queries';
 
-function AccountStatusScreen({
-  children,
-  ...status
-}: EmptyStateProps & { children?: ReactNode }): ReactElement {
+function AccountStatusScreen(status: EmptyStateProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const tribe = useTribe().data;
   const isOnline = useIsOnline();
@@ -31,7 +28,7 @@ function AccountStatusScreen({
         {tribe && hasContactDetails(tribe) && <ContactRows tribe={tribe} />}
         <MenuGroup>
           <MenuRow icon="logout" tint="slate" title={t('signOut.action')} onPress={signOut} />
-          {children}
+          <DeleteAccountRow />
         </MenuGroup>
         <LegalLinks />
       </ScrollContent>
@@ -47,9 +44,7 @@ export function PendingApprovalScreen(): ReactElement {
       tint="gold"
       title={t('pending.title')}
       message={t('pending.message')}
-    >
-      <DeleteAccountRow />
-    </AccountStatusScreen>
+    />
   );
 }
 

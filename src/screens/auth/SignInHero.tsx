@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient } from '../../components/ui/Gradient';
@@ -13,10 +13,14 @@ import { useSettingsStore } from '../../store/settings';
 import { createStyles } from '../../theme/createStyles';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 
+/** On a shorter screen the logo would push the form's button out of view. */
+const MIN_FULL_HERO_HEIGHT = 700;
+
 export function SignInHero(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
   const tribeName = useTribe().data?.name;
   const { language, setLanguage } = useSettingsStore();
 
@@ -24,7 +28,7 @@ export function SignInHero(): ReactElement {
     <Gradient style={[styles.hero, { paddingTop: insets.top }]}>
       <SaduSides size={260} top={insets.top} />
       <View style={styles.content}>
-        <Logo />
+        {!isCompact && <Logo />}
         <Text
           role="heading"
           weight="calligraphy"

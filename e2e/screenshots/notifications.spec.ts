@@ -1,0 +1,41 @@
+import { publishWedding } from '../support/accounts';
+import { setOffline } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { capture, captureVariants } from '../support/screenshots';
+
+test.use({ freshServer: true });
+
+test('the list and its settings', async ({ server, openApp }) => {
+  const admin = await server.createMember({ displayName: 'خالد بن سعد', role: 'admin' });
+  const member = await server.createMember();
+  const page = await openApp(member, { path: 'notifications' });
+  await expect(page.getByText('ما فيه إشعارات')).toBeVisible();
+  await capture(page, 'empty');
+
+  await publishWedding(admin, member, 'زواج نايف بن خالد آل راشد');
+  await member.api.request('post', '/notifications/read');
+  await admin.api.request('post', '/news', {
+    body: { type: 'news', title: 'افتتاح ديوانية بني سالم بعد اكتمال ترميمها', body: 'مساء الخميس' },
+  });
+  await admin.api.request('post', '/news', {
+    body: { type: 'condolence', title: 'عبدالله بن حمد آل مبارك في ذمة الله', body: 'الصلاة بعد العصر' },
+  });
+  await expect(page.getByRole('button', { name: /^جديد/ })).toHaveCount(2);
+  await captureVariants(page, 'list');
+  await setOffline(page, true);
+  await capture(page, 'offline');
+  await setOffline(page, false);
+
+  await page.getByRole('button', { name: 'إعدادات الإشعارات' }).click();
+  await page.getByRole('switch', { name: 'الأخبار' }).click();
+  await captureVariants(page, 'settings');
+});
+
+test('permission denied', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember(), {
+    path: 'notifications',
+    permissions: { notifications: 'denied' },
+  });
+  await expect(page.getByText('ما فيه إشعارات')).toBeVisible();
+  await captureVariants(page, 'permission-denied');
+});
