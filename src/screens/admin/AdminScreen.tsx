@@ -20,6 +20,9 @@ export function AdminScreen({ route, navigation }: ScreenProps<'Admin'>): ReactE
   const styles = useStyles();
   const counts = useQueueCounts();
   const selectedQueue = ADMIN_QUEUES.find(({ name }) => name === route.params?.queue) ?? ADMIN_QUEUES[0];
+  const visibleQueues = ADMIN_QUEUES.filter(
+    (queue) => !queue.isHiddenWhenEmpty || counts[queue.name] || queue === selectedQueue,
+  );
 
   return (
     <AdminGate>
@@ -54,7 +57,7 @@ export function AdminScreen({ route, navigation }: ScreenProps<'Admin'>): ReactE
             />
           </View>
           <SegmentedControl
-            options={ADMIN_QUEUES.map(({ name, getLabel }) => ({
+            options={visibleQueues.map(({ name, getLabel }) => ({
               value: name,
               label: getLabel(),
               count: counts[name],

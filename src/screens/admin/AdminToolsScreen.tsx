@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '../../components/ui/Menu';
@@ -22,7 +23,7 @@ export function AdminToolsScreen({ navigation }: ScreenProps<'AdminTools'>): Rea
                 tint={tint}
                 title={getTitle()}
                 subtitle={getSubtitle()}
-                onPress={() => navigation.navigate(screen)}
+                onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
               />
             ))}
           </MenuGroup>

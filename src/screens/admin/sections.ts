@@ -3,6 +3,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { i18n } from '../../i18n/i18n';
 import type { ScreenName, ScreenParams } from '../../navigation/types';
 import type { TintName } from '../../theme/colors';
+import { MODERATION_QUEUES, MODERATION_TOOLS } from '../moderation/adminSections';
 import { OccasionQueue } from '../occasions/review/OccasionQueue';
 import { TreeQueue } from '../tree/requests/TreeQueue';
 
@@ -11,6 +12,7 @@ export interface AdminQueue {
   name: string;
   getLabel: () => string;
   Queue: ComponentType;
+  isHiddenWhenEmpty?: boolean;
 }
 
 export interface AdminTool {
@@ -29,6 +31,7 @@ type ScreenWithoutParams = {
 export const ADMIN_QUEUES: readonly AdminQueue[] = [
   { name: 'occasions', getLabel: () => i18n.t('title', { ns: 'occasions' }), Queue: OccasionQueue },
   { name: 'tree', getLabel: () => i18n.t('review.queue', { ns: 'tree' }), Queue: TreeQueue },
+  ...MODERATION_QUEUES,
 ];
 
 /** The rows of the admin tools screen, in order. */
@@ -47,4 +50,5 @@ export const ADMIN_TOOLS: readonly AdminTool[] = [
     getSubtitle: () => i18n.t('import.toolSubtitle', { ns: 'tree' }),
     screen: 'TreeImport',
   },
+  ...MODERATION_TOOLS,
 ];

@@ -8,6 +8,7 @@ import { getGivenName } from '../../utils/text';
 import { useNow } from '../../utils/useNow';
 import { useToday } from '../../utils/useToday';
 import { SearchButton } from '../search/SearchButton';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 const MORNING_START_HOUR = 4;
 const MORNING_END_HOUR = 12;
@@ -30,7 +31,12 @@ export function HomeHeader(): ReactElement {
           {` · ${formatGregorianDate(today)}`}
         </>
       }
-      trailing={<SearchButton />}
+      trailing={
+        <>
+          <SearchButton />
+          <NotificationBell />
+        </>
+      }
     />
   );
 }

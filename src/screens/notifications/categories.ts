@@ -15,6 +15,8 @@ const APPEARANCES: Partial<Record<Category, CategoryAppearance>> = {
   occasions: { icon: 'calendar-star-outline', tint: 'gold' },
   reminders: { icon: 'alarm', tint: 'clay' },
   requests: { icon: 'clipboard-check-outline', tint: 'green' },
+  follows: { icon: 'account-plus-outline', tint: 'blue' },
+  reels: { icon: 'play-box-multiple-outline', tint: 'plum' },
 };
 
 /** The categories of the settings screen, in order. */
