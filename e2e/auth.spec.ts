@@ -1,6 +1,7 @@
 import { completeProfile, confirmDialog, signIn, signOut } from './support/accounts';
 import { openLink, restartOffline, waitUntilCached } from './support/app';
 import { expect, test } from './support/fixtures';
+import { submitOccasion } from './support/posts';
 
 const PHONE = '+966501234567';
 
@@ -64,15 +65,7 @@ test('F22: after a change of member and an offline restart, nothing of the first
   openApp,
 }) => {
   const firstMember = await server.createMember({ displayName: 'تركي الأول' });
-  await firstMember.api.request('post', '/occasions', {
-    body: {
-      type: 'party',
-      title: 'حفل تركي الخاص',
-      date: `${new Date().getFullYear() + 1}-03-05`,
-      city: 'الرياض',
-      hosts: 'تركي',
-    },
-  });
+  await submitOccasion(firstMember, { title: 'حفل تركي الخاص' });
   const page = await openApp(firstMember, { path: 'my-occasions' });
   await waitUntilCached(page, 'حفل تركي الخاص');
   await openLink(page, 'new-occasion');

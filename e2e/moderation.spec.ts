@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { completeProfile, confirmDialog, publishWedding, signIn } from './support/accounts';
+import { completeProfile, confirmDialog, signIn } from './support/accounts';
 import { openLink } from './support/app';
 import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { publishOccasion } from './support/posts';
 
 const MESSAGE_TEXT = 'عرض خاص، تواصلوا معي';
 
@@ -13,7 +14,7 @@ async function createThread(server: DevServer) {
   const admin = await server.createMember({ displayName: 'خالد بن سعد', role: 'admin' });
   const author = await server.createMember({ displayName: 'تركي بن سعود' });
   const reader = await server.createMember();
-  const { id } = await publishWedding(admin, reader, 'زواج نايف بن خالد');
+  const { id } = await publishOccasion(admin, { title: 'زواج نايف بن خالد' });
   const message = await author.api.request('post', '/occasions/{id}/congratulations', {
     params: { path: { id } },
     body: { text: MESSAGE_TEXT },

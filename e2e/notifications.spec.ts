@@ -1,6 +1,7 @@
-import { completeProfile, publishWedding, signIn, signOut } from './support/accounts';
+import { completeProfile, signIn, signOut } from './support/accounts';
 import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { publishNews, publishOccasion } from './support/posts';
 
 const WEDDING_TITLE = 'زواج نايف بن خالد';
 
@@ -9,7 +10,7 @@ test.use({ freshServer: true });
 async function createWedding(server: DevServer) {
   const member = await server.createMember();
   const admin = await server.createMember({ role: 'admin' });
-  const occasion = await publishWedding(admin, await server.createMember(), WEDDING_TITLE);
+  const occasion = await publishOccasion(admin, { title: WEDDING_TITLE });
   return { admin, member, target: { targetType: 'occasion', targetId: occasion.id } };
 }
 
@@ -18,9 +19,7 @@ test('the bell counts a new notification, and opening it clears the count', asyn
   const page = await openApp(await server.createMember());
   await expect(page.getByRole('button', { name: 'الإشعارات', exact: true })).toBeVisible();
 
-  await admin.api.request('post', '/news', {
-    body: { type: 'news', title: 'افتتاح الديوانية', body: 'مساء الخميس' },
-  });
+  await publishNews(admin, { type: 'news', title: 'افتتاح الديوانية', body: 'مساء الخميس' });
   await page.getByRole('button', { name: 'الإشعارات، 1' }).click();
   await page.getByRole('button', { name: /جديد.*افتتاح الديوانية/ }).click();
 
@@ -35,8 +34,10 @@ test('a phone without remote push shows a notification from the socket', async (
   const page = await openApp(await server.createMember());
   await page.waitForFunction(() => globalThis.ezwaDevice.push.isRegistered);
 
-  const news = await admin.api.request('post', '/news', {
-    body: { type: 'condolence', title: 'في ذمة الله', body: 'الصلاة بعد العصر' },
+  const news = await publishNews(admin, {
+    type: 'condolence',
+    title: 'في ذمة الله',
+    body: 'الصلاة بعد العصر',
   });
 
   await expect

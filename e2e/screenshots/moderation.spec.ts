@@ -1,6 +1,6 @@
-import { publishWedding } from '../support/accounts';
 import { openLink } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { publishOccasion } from '../support/posts';
 import { capture, captureVariants } from '../support/screenshots';
 
 test.use({ freshServer: { environment: { MEMBERSHIP_MODE: 'approval' } } });
@@ -12,7 +12,7 @@ test('reporting, the queues and the admin tools', async ({ server, openApp }) =>
   await applicant.api.request('patch', '/me', {
     body: { displayName: 'ماجد بن فهد', lineage: 'بن فهد بن غانم آل عايد', acceptTerms: true },
   });
-  const { id } = await publishWedding(admin, author, 'زواج نايف بن خالد آل راشد');
+  const { id } = await publishOccasion(admin, { title: 'زواج نايف بن خالد آل راشد' });
   await author.api.request('post', '/occasions/{id}/congratulations', {
     params: { path: { id } },
     body: { text: 'قروض فورية بدون كفيل، تواصلوا معي على الخاص' },

@@ -1,6 +1,6 @@
-import { publishWedding } from '../support/accounts';
 import { setOffline } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { publishNews, publishOccasion } from '../support/posts';
 import { capture, captureVariants } from '../support/screenshots';
 
 test.use({ freshServer: true });
@@ -12,13 +12,17 @@ test('the list and its settings', async ({ server, openApp }) => {
   await expect(page.getByText('ما فيه إشعارات')).toBeVisible();
   await capture(page, 'empty');
 
-  await publishWedding(admin, member, 'زواج نايف بن خالد آل راشد');
+  await publishOccasion(admin, { title: 'زواج نايف بن خالد آل راشد' });
   await member.api.request('post', '/notifications/read');
-  await admin.api.request('post', '/news', {
-    body: { type: 'news', title: 'افتتاح ديوانية بني سالم بعد اكتمال ترميمها', body: 'مساء الخميس' },
+  await publishNews(admin, {
+    type: 'news',
+    title: 'افتتاح ديوانية بني سالم بعد اكتمال ترميمها',
+    body: 'مساء الخميس',
   });
-  await admin.api.request('post', '/news', {
-    body: { type: 'condolence', title: 'عبدالله بن حمد آل مبارك في ذمة الله', body: 'الصلاة بعد العصر' },
+  await publishNews(admin, {
+    type: 'condolence',
+    title: 'عبدالله بن حمد آل مبارك في ذمة الله',
+    body: 'الصلاة بعد العصر',
   });
   await expect(page.getByRole('button', { name: /^جديد/ })).toHaveCount(2);
   await captureVariants(page, 'list');

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Schemas } from '../../src/services/api/types';
-import type { DevServer, Member } from './DevServer';
+import type { DevServer } from './DevServer';
 
 /** Signs in from the sign-in screen. `typedPhone` is what the member types for the E.164 `phone`. */
 export async function signIn(
@@ -31,23 +30,4 @@ export async function signOut(page: Page): Promise<void> {
 
 export async function confirmDialog(page: Page, confirmLabel: string): Promise<void> {
   await page.getByRole('alertdialog').getByRole('button', { name: confirmLabel, exact: true }).click();
-}
-
-/** Submits a wedding as `member`, and returns it approved. */
-export async function publishWedding(
-  admin: Member,
-  member: Member,
-  title: string,
-): Promise<Schemas['Occasion']> {
-  const occasion = await member.api.request('post', '/occasions', {
-    body: {
-      type: 'wedding',
-      title,
-      date: `${new Date().getFullYear() + 1}-03-05`,
-      city: 'الرياض',
-      hosts: 'خالد بن سعد',
-    },
-  });
-  await admin.api.request('post', '/admin/occasions/{id}/approve', { params: { path: { id: occasion.id } } });
-  return occasion;
 }
