@@ -24,6 +24,7 @@ interface SegmentedControlProps<Value> {
 }
 
 const TRACK_PADDING = 4;
+const MAX_FULL_SIZE_SEGMENT_COUNT = 3;
 
 export function SegmentedControl<Value>({
   options,
@@ -71,7 +72,7 @@ export function SegmentedControl<Value>({
           >
             {icon && <Icon name={icon} size={16} style={labelStyle} />}
             <Text
-              variant="bodySmall"
+              variant={options.length > MAX_FULL_SIZE_SEGMENT_COUNT ? 'caption' : 'bodySmall'}
               weight={isSelected ? 'bold' : 'medium'}
               align="center"
               maxFontSizeMultiplier={1.4}
@@ -110,7 +111,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
   },
   shrinking: { flexShrink: 1 },
   label: { color: isDark ? colors.textSecondary : green[700] },

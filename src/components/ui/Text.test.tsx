@@ -1,4 +1,9 @@
-// @imports
+import { act, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { useSettingsStore } from '../../store/settings';
+import { DirectionView } from './DirectionView';
+import { Text } from './Text';
+
 test('F2: aligns Arabic text to the start of a right-to-left line', async () => {
   await renderScreen(<Text>مجلس الجمعة</Text>);
 
