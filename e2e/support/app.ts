@@ -84,6 +84,8 @@ export async function restartOffline(page: Page): Promise<void> {
   await page.route(`${process.env.PREVIEW_ORIGIN}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium resets navigator.onLine when a route fulfils the navigation, although requests still fail.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await setOffline(page, true);
   await page.reload();
 }
