@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
 import { pressButton } from '../../../dev/testing/actions';
 import { createPage, createProblem } from '../../../dev/testing/fakeServer';
+import { createPendingReply } from '../../../dev/testing/pendingReply';
 import { createNewsItem } from '../../../dev/testing/posts';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { useCursorList } from '../../services/api/useCursorList';
@@ -23,9 +24,11 @@ const FIRST_ITEM = createNewsItem({ id: 'first', title: 'الأول' });
 const SECOND_ITEM = createNewsItem({ id: 'second', title: 'الثاني' });
 
 test('shows a skeleton while the first page loads', async () => {
-  await renderScreen(NewsTitles, { routes: { 'GET /news': () => new Promise(() => undefined) } });
+  const { handler, release } = createPendingReply(createPage([]));
+  await renderScreen(NewsTitles, { routes: { 'GET /news': handler } });
 
   expect(await screen.findByRole('progressbar', { name: 'جارٍ التحميل' })).toBeOnTheScreen();
+  await act(release);
 });
 
 test('shows the empty state for a list without items', async () => {

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeShare } from '../../../dev/fakes/fakeShare';
 import { createUser } from '../../../dev/testing/accounts';
 import { pressButton } from '../../../dev/testing/actions';
 import { createPage, failNetwork } from '../../../dev/testing/fakeServer';
+import { createPendingReply } from '../../../dev/testing/pendingReply';
 import { createOccasion } from '../../../dev/testing/posts';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderScreen';
 import { OccasionDetailScreen } from './OccasionDetailScreen';
@@ -21,13 +22,15 @@ function renderDetail(occasion: Occasion, options: RenderOptions = {}) {
 }
 
 test('counts the member as attending before the server answers', async () => {
+  const { handler, release } = createPendingReply(createOccasion());
   await renderDetail(createOccasion({ goingCount: 4 }), {
-    routes: { 'PUT /occasions/{id}/attendance': () => new Promise(() => undefined) },
+    routes: { 'PUT /occasions/{id}/attendance': handler },
   });
 
   await pressButton('بحضر إن شاء الله');
 
   expect(await screen.findByText('5 أكّدوا الحضور')).toBeOnTheScreen();
+  await act(release);
 });
 
 test('rolls the attendance back when the request fails', async () => {
