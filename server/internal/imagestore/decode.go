@@ -28,6 +28,15 @@ var decodeSlots = make(chan struct{}, 2)
 // Decode reads an image, whatever its file name claims, and returns it upright, opaque and at most
 // maxSide pixels on each side.
 func Decode(ctx context.Context, file io.Reader, maxSide int) (*image.NRGBA, error) {
+	picture, err := DecodeWithAlpha(ctx, file, maxSide)
+	if err != nil || picture.Opaque() {
+		return picture, err
+	}
+	return imaging.Overlay(imaging.New(picture.Rect.Dx(), picture.Rect.Dy(), color.White), picture, image.Point{}, 1), nil
+}
+
+// DecodeWithAlpha is Decode for a picture that keeps its transparency.
+func DecodeWithAlpha(ctx context.Context, file io.Reader, maxSide int) (*image.NRGBA, error) {
 	content, err := io.ReadAll(http.MaxBytesReader(nil, io.NopCloser(file), maxFileBytes))
 	if _, isOverflow := errors.AsType[*http.MaxBytesError](err); isOverflow {
 		return nil, err
@@ -53,11 +62,7 @@ func Decode(ctx context.Context, file io.Reader, maxSide int) (*image.NRGBA, err
 	if err != nil {
 		return nil, newUnsupportedError()
 	}
-	resized := imaging.Fit(decoded, maxSide, maxSide, imaging.CatmullRom)
-	if resized.Opaque() {
-		return resized, nil
-	}
-	return imaging.Overlay(imaging.New(resized.Rect.Dx(), resized.Rect.Dy(), color.White), resized, image.Point{}, 1), nil
+	return imaging.Fit(decoded, maxSide, maxSide, imaging.CatmullRom), nil
 }
 
 func newUnsupportedError() error {
