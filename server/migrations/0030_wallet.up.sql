@@ -3,7 +3,7 @@ CREATE TABLE wallets (
     coins   bigint NOT NULL DEFAULT 0 CONSTRAINT wallets_coins_not_negative CHECK (coins >= 0),
     -- Refunded coins that had been spent. The next top-up settles them.
     debt    bigint NOT NULL DEFAULT 0 CHECK (debt >= 0),
-    CHECK (coins = 0 OR debt = 0)
+    CHECK (NOT (coins > 0 AND debt > 0))
 );
 
 -- A member's diamonds are the sum of their rows. One row would make every gift to that member wait

@@ -24,6 +24,7 @@ func loadAdapters(ctx context.Context) (app.Adapters, error) {
 		loadApple(ctx, &adapters),
 		loadMailer(&adapters),
 		env.Parse(&adapters.LiveKit),
+		loadStores(ctx, &adapters),
 	)
 	return adapters, err
 }

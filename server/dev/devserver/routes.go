@@ -111,6 +111,9 @@ func (s *Server) CreateSession(ctx context.Context, request SessionRequest) (api
 	if err != nil {
 		return api.Session{}, err
 	}
+	if err := s.grantCoins(ctx, userID, request.Coins); err != nil {
+		return api.Session{}, err
+	}
 	token, err := s.Platform.Sessions.Create(ctx, db, userID)
 	if err != nil {
 		return api.Session{}, err

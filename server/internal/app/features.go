@@ -3,8 +3,10 @@ package app
 import (
 	"ezwa/server/internal/account"
 	"ezwa/server/internal/apple"
+	"ezwa/server/internal/billing"
 	"ezwa/server/internal/chat"
 	"ezwa/server/internal/clip"
+	"ezwa/server/internal/gift"
 	"ezwa/server/internal/home"
 	"ezwa/server/internal/inbox"
 	"ezwa/server/internal/media"
@@ -24,6 +26,7 @@ import (
 	"ezwa/server/internal/transcode"
 	"ezwa/server/internal/tree"
 	"ezwa/server/internal/tribe"
+	"ezwa/server/internal/wallet"
 )
 
 // Config is every setting that the release server and the dev server share.
@@ -39,6 +42,7 @@ type Config struct {
 type Adapters struct {
 	SMS    account.SMSSender
 	Pushes notification.PushSender
+	Stores billing.Stores
 	// Apple and Mailer are nil when they are not configured.
 	Apple  *apple.Client
 	Mailer moderation.Mailer
@@ -50,6 +54,8 @@ type Adapters struct {
 type (
 	Accounts   = account.Service
 	Clips      = clip.Service
+	Billing    = billing.Service
+	Gifts      = gift.Service
 	Home       = home.Service
 	Inbox      = inbox.Service
 	Media      = media.Service
@@ -65,6 +71,7 @@ type (
 	Threads    = thread.Service
 	Tree       = tree.Service
 	Tribe      = tribe.Service
+	Wallets    = wallet.Service
 )
 
 // Features is the services whose methods together implement api.StrictServerInterface.
@@ -72,6 +79,8 @@ type Features struct {
 	healthCheck
 	*Accounts
 	*Clips
+	*Billing
+	*Gifts
 	*Home
 	*Inbox
 	*Media
@@ -87,6 +96,7 @@ type Features struct {
 	*Threads
 	*Tree
 	*Tribe
+	*Wallets
 }
 
 func buildFeatures(p *platform.Platform, config Config, adapters Adapters, transcoder *transcode.Transcoder) *Features {
@@ -99,6 +109,9 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	site.Mount(p, config.Site, f.Tribe, f.Accounts)
 	f.Inbox = inbox.NewService(p)
 	f.Moderation = moderation.NewService(p, adapters.Mailer)
+	f.Gifts = gift.NewService(p)
+	f.Wallets = wallet.NewService(p, f.Gifts)
+	f.Billing = billing.NewService(p, adapters.Stores)
 	f.Threads = thread.NewService(p)
 	f.News = news.NewService(p, f.Threads)
 	f.Occasions = occasion.NewService(p, f.Threads)
