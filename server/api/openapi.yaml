@@ -217,6 +217,200 @@ paths:
                 $ref: "#/components/schemas/Tribe"
         default:
           $ref: "#/components/responses/Problem"
+  /billing/products:
+    get:
+      operationId: listBillingProducts
+      responses:
+        "200":
+          description: What the stores sell. The prices come from the store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BillingProducts"
+        default:
+          $ref: "#/components/responses/Problem"
+  /billing/purchases:
+    post:
+      operationId: redeemPurchase
+      summary: Verifies a receipt and delivers its purchase once, however often it is posted.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BillingReceipt"
+      responses:
+        "200":
+          description: The purchase is recorded, so the app may finish the transaction.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BillingPurchase"
+        default:
+          $ref: "#/components/responses/Problem"
+  /billing/apple-notifications:
+    post:
+      operationId: receiveAppleNotification
+      summary: The address for App Store Server Notifications V2.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BillingAppleNotification"
+      responses:
+        "204":
+          description: The notification is applied or needs no action.
+        default:
+          $ref: "#/components/responses/Problem"
+  /billing/google-notifications:
+    post:
+      operationId: receiveGoogleNotification
+      summary: The Pub/Sub push address for Google Play's real-time developer notifications.
+      security: []
+      parameters:
+        - name: Authorization
+          in: header
+          description: The push subscription's token.
+          schema:
+            type: string
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BillingGoogleNotification"
+      responses:
+        "204":
+          description: The notification is applied or needs no action.
+        default:
+          $ref: "#/components/responses/Problem"
+  /gifts:
+    get:
+      operationId: listGifts
+      responses:
+        "200":
+          description: Every gift that can be sent, by price, on one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GiftPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /gift-sends:
+    post:
+      operationId: sendGift
+      summary: Debits the sender's coins and credits half as many diamonds, rounded down, to the receiver.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GiftSendInput"
+      responses:
+        "201":
+          description: The gift, or the first result of a repeated requestId.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GiftSend"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/gifts:
+    get:
+      operationId: listManagedGifts
+      responses:
+        "200":
+          description: Every gift, retired ones included, by price, on one page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GiftPage"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createGift
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GiftInput"
+      responses:
+        "201":
+          description: The gift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Gift"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/gifts/{giftId}:
+    patch:
+      operationId: updateGift
+      summary: Changes the given fields. Gifts already sent keep the price that was paid.
+      parameters:
+        - name: giftId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GiftId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GiftUpdate"
+      responses:
+        "200":
+          description: The gift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Gift"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/gift-animations:
+    post:
+      operationId: uploadGiftAnimation
+      summary: Stores a vector Lottie JSON file of at most 1 MB and 8 seconds, for a day unless a gift uses it.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/GiftAssetUpload"
+      responses:
+        "201":
+          description: The stored animation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GiftAsset"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/gift-icons:
+    post:
+      operationId: uploadGiftIcon
+      summary: Stores an image as a small PNG that keeps its transparency, for a day unless a gift uses it.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/GiftAssetUpload"
+      responses:
+        "201":
+          description: The stored icon.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GiftAsset"
+        default:
+          $ref: "#/components/responses/Problem"
   /home:
     get:
       operationId: getHome
@@ -1714,6 +1908,65 @@ paths:
                 format: binary
         default:
           $ref: "#/components/responses/Problem"
+  /wallet:
+    get:
+      operationId: getWallet
+      responses:
+        "200":
+          description: The member's balances.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Wallet"
+        default:
+          $ref: "#/components/responses/Problem"
+  /wallet/transactions:
+    get:
+      operationId: listWalletTransactions
+      parameters:
+        - name: kind
+          in: query
+          schema:
+            $ref: "#/components/schemas/WalletTransactionKind"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The member's ledger, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WalletTransactionPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/members/{id}/wallet:
+    get:
+      operationId: getMemberWallet
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The member and their balances.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberWallet"
+        default:
+          $ref: "#/components/responses/Problem"
+  /admin/members/{id}/wallet/transactions:
+    get:
+      operationId: listMemberWalletTransactions
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: The member's ledger, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WalletTransactionPage"
+        default:
+          $ref: "#/components/responses/Problem"
 components:
   securitySchemes:
     bearerAuth:
@@ -1810,6 +2063,23 @@ components:
         - last_admin
         - invalid_email
         - sawa_rejected
+        - invalid_receipt
+        - unknown_product
+        - purchase_pending
+        - purchase_owned_by_other
+        - sandbox_purchase
+        - store_unavailable
+        - insufficient_coins
+        - plus_required
+        - gift_unavailable
+        - gift_price_changed
+        - gift_to_self
+        - gift_receiver_blocked
+        - invalid_gift_receiver
+        - gift_context_ended
+        - request_id_reused
+        - invalid_animation
+        - unknown_gift_asset
         - unsupported_image
         - image_too_large
         - unknown_image
@@ -1926,10 +2196,14 @@ components:
               $ref: "#/components/schemas/ErrorCode"
         me.changed:
           $ref: "#/components/schemas/ResourceReference"
+        wallet.changed:
+          $ref: "#/components/schemas/ResourceReference"
         chat.message:
           $ref: "#/components/schemas/ChatMessage"
         chat.deleted:
           $ref: "#/components/schemas/ResourceReference"
+        gift.sent:
+          $ref: "#/components/schemas/GiftSend"
         queues.changed:
           type: object
           description: Sent on each admin's user channel.
@@ -1984,6 +2258,8 @@ components:
           type: object
         chat.send:
           $ref: "#/components/schemas/ChatMessageInput"
+        gift.send:
+          $ref: "#/components/schemas/GiftSendInput"
         news.join:
           type: object
         occasion.join:
@@ -2549,6 +2825,112 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/BalootRoundResult"
+    BillingStore:
+      type: string
+      enum:
+        - apple
+        - google
+    BillingPeriod:
+      type: string
+      enum:
+        - month
+        - year
+    BillingCoinPack:
+      type: object
+      required:
+        - productId
+        - coins
+      properties:
+        productId:
+          type: string
+        coins:
+          type: integer
+    BillingPlusPlan:
+      type: object
+      required:
+        - productId
+        - period
+      properties:
+        productId:
+          type: string
+        period:
+          $ref: "#/components/schemas/BillingPeriod"
+    BillingProducts:
+      type: object
+      required:
+        - packs
+        - plans
+      properties:
+        packs:
+          type: array
+          items:
+            $ref: "#/components/schemas/BillingCoinPack"
+        plans:
+          type: array
+          items:
+            $ref: "#/components/schemas/BillingPlusPlan"
+    BillingReceipt:
+      type: object
+      required:
+        - store
+        - productId
+        - receipt
+      properties:
+        store:
+          $ref: "#/components/schemas/BillingStore"
+        productId:
+          type: string
+          maxLength: 255
+        receipt:
+          type: string
+          maxLength: 32768
+          description: A signed transaction or a purchase token.
+    BillingPurchase:
+      type: object
+      required:
+        - id
+        - productId
+        - coins
+        - isPlus
+        - plusExpiresAt
+        - wallet
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+        coins:
+          type: integer
+          description: What the purchase is worth after any refund, and 0 for Plus.
+        isPlus:
+          type: boolean
+        plusExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        wallet:
+          $ref: "#/components/schemas/Wallet"
+    BillingAppleNotification:
+      type: object
+      required:
+        - signedPayload
+      properties:
+        signedPayload:
+          type: string
+    BillingGoogleNotification:
+      type: object
+      required:
+        - message
+      properties:
+        message:
+          type: object
+          required:
+            - data
+          properties:
+            data:
+              type: string
+              format: byte
     ReportTargetType:
       enum:
         - chatMessage
@@ -2588,6 +2970,248 @@ components:
         createdAt:
           type: string
           format: date-time
+    AuditAction:
+      enum:
+        - gift_added
+        - gift_edited
+        - gift_retired
+        - news_published
+        - news_edited
+        - news_deleted
+        - occasion_approved
+        - occasion_rejected
+        - occasion_edited
+        - occasion_deleted
+        - message_deleted
+        - report_upheld
+        - report_dismissed
+        - member_admitted
+        - member_banned
+        - member_unbanned
+        - admin_appointed
+        - admin_removed
+        - word_blocked
+        - word_unblocked
+        - tribe_edited
+        - room_closed
+        - sound_added
+        - sound_withdrawn
+        - tree_node_added
+        - tree_node_edited
+        - tree_node_deleted
+        - tree_imported
+        - tree_request_approved
+        - tree_request_rejected
+      type: string
+    GiftId:
+      type: string
+      pattern: ^[a-z0-9-]{1,64}$
+    GiftTier:
+      type: string
+      enum:
+        - basic
+        - premium
+        - vip
+    GiftContextType:
+      type: string
+      enum:
+        - live
+        - room
+        - reel
+    GiftPrice:
+      type: integer
+      minimum: 1
+      maximum: 1000000
+    GiftAnimationKey:
+      type: string
+      pattern: ^gifts/[0-9a-f-]{36}\.json$
+    GiftIconKey:
+      type: string
+      pattern: ^gifts/[0-9a-f-]{36}\.png$
+    Gift:
+      type: object
+      required:
+        - id
+        - name
+        - englishName
+        - tier
+        - priceCoins
+        - animationUrl
+        - iconUrl
+        - isRetired
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        englishName:
+          type: string
+        tier:
+          $ref: "#/components/schemas/GiftTier"
+        priceCoins:
+          type: integer
+        animationUrl:
+          type: string
+          description: A Lottie JSON file.
+        iconUrl:
+          type: string
+        isRetired:
+          type: boolean
+    GiftPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Gift"
+        nextCursor:
+          type: string
+          nullable: true
+    GiftSendInput:
+      type: object
+      required:
+        - requestId
+        - giftId
+        - receiverId
+        - contextType
+        - contextId
+      properties:
+        requestId:
+          type: string
+          pattern: ^[!-~]{1,128}$
+          description: Unique among the sender's gifts.
+        giftId:
+          $ref: "#/components/schemas/GiftId"
+        receiverId:
+          type: string
+          format: uuid
+        contextType:
+          $ref: "#/components/schemas/GiftContextType"
+        contextId:
+          type: string
+          format: uuid
+        quantity:
+          type: integer
+          minimum: 1
+          maximum: 99
+          description: 1 if omitted.
+        expectedCoins:
+          type: integer
+          description: The total that the sender saw. Any other total is refused.
+    GiftSend:
+      type: object
+      required:
+        - id
+        - giftId
+        - senderId
+        - receiverId
+        - contextType
+        - contextId
+        - quantity
+        - coins
+        - createdAt
+        - gift
+        - sender
+        - receiver
+      properties:
+        id:
+          type: string
+          format: uuid
+        giftId:
+          type: string
+        senderId:
+          type: string
+          format: uuid
+        receiverId:
+          type: string
+          format: uuid
+        contextType:
+          $ref: "#/components/schemas/GiftContextType"
+        contextId:
+          type: string
+          format: uuid
+        quantity:
+          type: integer
+        coins:
+          type: integer
+          description: The total paid.
+        createdAt:
+          type: string
+          format: date-time
+        gift:
+          $ref: "#/components/schemas/Gift"
+        sender:
+          $ref: "#/components/schemas/Member"
+        receiver:
+          $ref: "#/components/schemas/Member"
+    GiftInput:
+      type: object
+      required:
+        - name
+        - englishName
+        - tier
+        - priceCoins
+        - animationKey
+        - iconKey
+      properties:
+        name:
+          type: string
+          maxLength: 400
+          description: At most 20 characters.
+        englishName:
+          type: string
+          maxLength: 400
+          description: At most 20 characters.
+        tier:
+          $ref: "#/components/schemas/GiftTier"
+        priceCoins:
+          $ref: "#/components/schemas/GiftPrice"
+        animationKey:
+          $ref: "#/components/schemas/GiftAnimationKey"
+        iconKey:
+          $ref: "#/components/schemas/GiftIconKey"
+    GiftUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 400
+          description: At most 20 characters.
+        englishName:
+          type: string
+          maxLength: 400
+          description: At most 20 characters.
+        tier:
+          $ref: "#/components/schemas/GiftTier"
+        priceCoins:
+          $ref: "#/components/schemas/GiftPrice"
+        animationKey:
+          $ref: "#/components/schemas/GiftAnimationKey"
+        iconKey:
+          $ref: "#/components/schemas/GiftIconKey"
+        isRetired:
+          type: boolean
+    GiftAssetUpload:
+      type: object
+      required:
+        - file
+      properties:
+        file:
+          type: string
+          format: binary
+    GiftAsset:
+      type: object
+      required:
+        - key
+        - url
+      properties:
+        key:
+          type: string
+        url:
+          type: string
     Home:
       type: object
       required:
@@ -2865,36 +3489,6 @@ components:
         nextCursor:
           type: string
           nullable: true
-    AuditAction:
-      type: string
-      enum:
-        - news_published
-        - news_edited
-        - news_deleted
-        - occasion_approved
-        - occasion_rejected
-        - occasion_edited
-        - occasion_deleted
-        - message_deleted
-        - report_upheld
-        - report_dismissed
-        - member_admitted
-        - member_banned
-        - member_unbanned
-        - admin_appointed
-        - admin_removed
-        - word_blocked
-        - word_unblocked
-        - tribe_edited
-        - room_closed
-        - sound_added
-        - sound_withdrawn
-        - tree_node_added
-        - tree_node_edited
-        - tree_node_deleted
-        - tree_imported
-        - tree_request_approved
-        - tree_request_rejected
     AuditEntry:
       type: object
       required:
@@ -4973,3 +5567,106 @@ components:
             type: array
             items:
               type: string
+    Wallet:
+      type: object
+      required:
+        - userId
+        - coins
+        - diamonds
+        - debt
+      properties:
+        userId:
+          type: string
+          format: uuid
+        coins:
+          type: integer
+        diamonds:
+          type: integer
+        debt:
+          type: integer
+          description: Refunded coins that had been spent. The next top-up settles them.
+    MemberWallet:
+      type: object
+      required:
+        - member
+        - wallet
+      properties:
+        member:
+          $ref: "#/components/schemas/Member"
+        wallet:
+          $ref: "#/components/schemas/Wallet"
+    WalletTransactionKind:
+      type: string
+      enum:
+        - topup
+        - gift_out
+        - gift_in
+        - refund
+    WalletTransaction:
+      type: object
+      required:
+        - id
+        - userId
+        - kind
+        - amount
+        - debtChange
+        - ref
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/WalletTransactionKind"
+        amount:
+          type: integer
+          description: "The signed change of the balance: diamonds for gift_in, otherwise coins."
+        debtChange:
+          type: integer
+        ref:
+          type: string
+          format: uuid
+          description: The id of the gift or of the purchase.
+        createdAt:
+          type: string
+          format: date-time
+        store:
+          $ref: "#/components/schemas/BillingStore"
+        giftSend:
+          $ref: "#/components/schemas/WalletGiftSend"
+    WalletGiftSend:
+      type: object
+      required:
+        - gift
+        - quantity
+        - coins
+        - contextType
+      properties:
+        gift:
+          $ref: "#/components/schemas/Gift"
+        quantity:
+          type: integer
+        coins:
+          type: integer
+          description: The total that was paid at the time.
+        contextType:
+          $ref: "#/components/schemas/GiftContextType"
+        otherMember:
+          $ref: "#/components/schemas/Member"
+      description: "`otherMember` is omitted across a block, and when that member is banned or deleted."
+    WalletTransactionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/WalletTransaction"
+        nextCursor:
+          type: string
+          nullable: true

@@ -4,6 +4,8 @@ import arChat from './ar/chat';
 import arCommon from './ar/common';
 import arRooms from './ar/rooms';
 import arAdmin from './ar/admin';
+import arGifts from './ar/gifts';
+import arWallet from './ar/wallet';
 import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
@@ -22,6 +24,8 @@ import enChat from './en/chat';
 import enCommon from './en/common';
 import enRooms from './en/rooms';
 import enAdmin from './en/admin';
+import enGifts from './en/gifts';
+import enWallet from './en/wallet';
 import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
@@ -44,6 +48,8 @@ export const resources = {
     common: arCommon,
     rooms: arRooms,
     admin: arAdmin,
+    gifts: arGifts,
+    wallet: arWallet,
     home: arHome,
     news: arNews,
     occasions: arOccasions,
@@ -64,6 +70,8 @@ export const resources = {
     common: enCommon,
     rooms: enRooms,
     admin: enAdmin,
+    gifts: enGifts,
+    wallet: enWallet,
     home: enHome,
     news: enNews,
     occasions: enOccasions,

@@ -46,10 +46,6 @@ func Start(ctx context.Context, config Config, logger *slog.Logger, options ...O
 		Apple:   s.Apple.Client,
 		Mailer:  s.Mailer,
 		LiveKit: liveKitConfig,
-		SMS:     s.SMS,
-		Pushes:  s.Pushes,
-		Apple:   s.Apple.Client,
-		Mailer:  s.Mailer,
 		Stores:  s.createFakeStores(),
 	}
 	if config.PushGatewayURL != "" {
