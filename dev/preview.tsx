@@ -1,5 +1,8 @@
 // The browser preview's entry point. `?server=` overrides the server's address.
+import { setWasmUrl } from '@lottiefiles/dotlottie-react';
+import lottiePlayer from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { createRoot } from 'react-dom/client';
+import { Image } from 'react-native';
 
 import { version as appVersion } from '../package.json';
 import { App } from '../src/App';
@@ -15,6 +18,9 @@ declare global {
 }
 
 globalThis.ezwaSettings = useSettingsStore;
+
+// Lottie's browser player would otherwise fetch its WebAssembly from a CDN.
+setWasmUrl(Image.resolveAssetSource(lottiePlayer)?.uri ?? '');
 
 const serverUrl =
   new URLSearchParams(window.location.search).get('server') ??

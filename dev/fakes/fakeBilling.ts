@@ -6,7 +6,16 @@ import { createEmitter } from '../../src/services/native/subscription';
 import { createFakeStorage } from './fakeStorage';
 
 const PURCHASES_KEY = 'purchases';
-const LOCALIZED_PRICE = '9.99 ر.س';
+const PRICES: Record<string, number> = {
+  coins_100: 4.99,
+  coins_550: 24.99,
+  coins_1200: 49.99,
+  coins_2600: 99.99,
+  coins_7000: 249.99,
+  coins_15000: 499.99,
+  plus_monthly: 19.99,
+  plus_yearly: 149.99,
+};
 
 export type BillingOutcome = PurchaseResult['status'];
 
@@ -62,7 +71,9 @@ export function createFakeBilling({
         ? { status: 'unavailable' }
         : {
             status: 'available',
-            products: productIds.map((productId) => ({ productId, localizedPrice: LOCALIZED_PRICE })),
+            products: Object.entries(PRICES)
+              .filter(([productId]) => productIds.includes(productId))
+              .map(([productId, price]) => ({ productId, price, localizedPrice: `${price} ر.س` })),
           },
     purchase: async (productId, userId) => {
       const status = billing.outcome;

@@ -10,3 +10,4 @@ export { roomRoutes } from '../screens/rooms/routes';
 export { moderationRoutes } from '../screens/moderation/routes';
 export { notificationRoutes } from '../screens/notifications/routes';
 export { settingsRoutes } from '../screens/settings/routes';
+export { walletRoutes } from '../screens/wallet/routes';

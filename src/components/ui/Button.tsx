@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { lightColors, type ColorRole } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
@@ -18,6 +18,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   size?: keyof typeof HEIGHTS;
   icon?: IconName;
+  /** Follows the label, such as a price. */
+  trailing?: ReactNode;
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -44,6 +46,7 @@ export function Button({
   variant = 'primary',
   size = 'medium',
   icon,
+  trailing,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -79,6 +82,7 @@ export function Button({
         >
           {label}
         </Text>
+        {trailing}
       </View>
       {isLoading && <ActivityIndicator color={colors[labelColor]} style={StyleSheet.absoluteFill} />}
     </Touchable>

@@ -78,6 +78,7 @@ export default {
   },
   plus: {
     title: 'عِزوة بلس',
+    summary: 'شارة التوثيق وهدايا خاصة',
     offer: { title: 'تميّز بين ربعك', message: 'شارة توثيق وهدايا خاصة بالمشتركين' },
     active: { title: 'أنت من أهل بلس', message: 'بيّض الله وجهك على دعمك' },
     benefits: {
@@ -129,6 +130,7 @@ export default {
       price: 'السعر بالعملات',
       priceHint: 'تغيير السعر ما يغيّر الهدايا اللي انرسلت.',
       invalidPrice: 'اكتب عددًا صحيحًا من 1 إلى {{maximum, number}}',
+      photoAccess: { title: 'نحتاج إذن الصور', message: 'اسمح لعِزوة بالوصول للصور عشان تختار صورة الهدية.' },
       fileRequired: 'اختر ملفًا',
       animation: {
         label: 'الحركة',

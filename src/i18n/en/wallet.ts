@@ -85,6 +85,7 @@ export default {
   },
   plus: {
     title: 'Ezwa Plus',
+    summary: 'The badge and exclusive gifts',
     offer: { title: 'Stand out', message: 'A verification badge and gifts for subscribers only' },
     active: { title: 'You have Plus', message: 'Thank you for your support' },
     benefits: {
@@ -137,6 +138,10 @@ export default {
       price: 'Price in coins',
       priceHint: 'A new price does not change gifts already sent.',
       invalidPrice: 'Enter a whole number from 1 to {{maximum, number}}',
+      photoAccess: {
+        title: 'Photo access is needed',
+        message: 'Allow Ezwa to access your photos to choose the gift’s picture.',
+      },
       fileRequired: 'Choose a file',
       animation: {
         label: 'Animation',

@@ -6,6 +6,7 @@ import type { TintName } from '../../theme/colors';
 import { MODERATION_QUEUES, MODERATION_TOOLS } from '../moderation/adminSections';
 import { OccasionQueue } from '../occasions/review/OccasionQueue';
 import { TreeQueue } from '../tree/requests/TreeQueue';
+import { WALLET_TOOLS } from '../wallet/admin/adminTools';
 
 export interface AdminQueue {
   /** The queue's key in the response of `GET /admin/queues`. */
@@ -50,5 +51,6 @@ export const ADMIN_TOOLS: readonly AdminTool[] = [
     getSubtitle: () => i18n.t('import.toolSubtitle', { ns: 'tree' }),
     screen: 'TreeImport',
   },
+  ...WALLET_TOOLS,
   ...MODERATION_TOOLS,
 ];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GiftEffectsRow } from '../../components/gifts/GiftEffectsRow';
 import { MenuGroup, MenuRow } from '../../components/ui/Menu';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             subtitle={t('notifications:settings.subtitle')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          <GiftEffectsRow />
         </MenuGroup>
         <DisplaySettings />
         <MenuGroup>

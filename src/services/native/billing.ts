@@ -4,6 +4,8 @@ export interface StoreProduct {
   productId: string;
   /** Formatted by the store, in the currency of the user's storefront. */
   localizedPrice: string;
+  /** The same price as a number, for comparing plans. */
+  price: number;
 }
 
 export interface StoreTransaction {

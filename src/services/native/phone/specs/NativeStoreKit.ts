@@ -4,6 +4,7 @@ import { TurboModuleRegistry } from 'react-native';
 export type StoreKitProduct = {
   productId: string;
   localizedPrice: string;
+  price: number;
 };
 
 export type StoreKitTransaction = {
