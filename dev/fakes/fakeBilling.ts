@@ -40,7 +40,7 @@ export interface FakeBilling extends Billing {
 function createTransaction(productId: string, userId: string): StoreTransaction {
   const transactionId = createUuid();
   const receipt = JSON.stringify({ transactionId, productId, appAccountToken: userId });
-  return { store: 'app_store', transactionId, productId, receipt };
+  return { store: 'apple', transactionId, productId, receipt };
 }
 
 function isSubscription({ transaction }: StoredPurchase): boolean {

@@ -9,7 +9,7 @@ export interface StoreProduct {
 }
 
 export interface StoreTransaction {
-  store: 'app_store' | 'google_play';
+  store: 'apple' | 'google';
   transactionId: string;
   productId: string;
   /** What the server verifies: Apple's signed transaction, or a Play purchase token. */

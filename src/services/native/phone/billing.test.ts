@@ -3,7 +3,7 @@ import type { Spec as StoreKit } from './specs/NativeStoreKit';
 
 const STOREKIT_TRANSACTION = { transactionId: '7', productId: 'coins_100', signedTransaction: 'a.b.c' };
 const EXPECTED_TRANSACTION = {
-  store: 'app_store',
+  store: 'apple',
   transactionId: '7',
   productId: 'coins_100',
   receipt: 'a.b.c',

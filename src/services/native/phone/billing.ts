@@ -18,7 +18,7 @@ function toStoreTransaction({
   productId,
   signedTransaction,
 }: StoreKitTransaction): StoreTransaction {
-  return { store: 'app_store', transactionId, productId, receipt: signedTransaction };
+  return { store: 'apple', transactionId, productId, receipt: signedTransaction };
 }
 
 /** Returns the result whose status is the error's code, and rethrows any other error. */
