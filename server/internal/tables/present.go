@@ -72,6 +72,7 @@ func (s *Service) unsubscribeFormerMembers(ctx context.Context, tx *database.Tx,
 		if t.findSeat(userID) >= 0 {
 			continue
 		}
+		s.media.SyncOnCommit(tx, getChannel(t.id), userID)
 		if err := s.Hub.Unsubscribe(ctx, tx, getChannel(t.id), userID, code); err != nil {
 			return err
 		}

@@ -15,6 +15,7 @@ import (
 	"ezwa/server/internal/deadline"
 	"ezwa/server/internal/platform"
 	"ezwa/server/internal/realtime"
+	"ezwa/server/internal/rtc"
 )
 
 const (
@@ -26,11 +27,13 @@ const (
 // Service serves the table routes and the table channel.
 type Service struct {
 	*platform.Platform
+	media *rtc.Service
 }
 
-// NewService registers the table channel, its commands and its timeouts.
-func NewService(p *platform.Platform) *Service {
-	s := &Service{Platform: p}
+// NewService registers the table channel, its commands, its timeouts and its voice.
+func NewService(p *platform.Platform, media *rtc.Service) *Service {
+	s := &Service{Platform: p, media: media}
+	media.RegisterKind(channelKind, rtc.Kind{GetPermissions: s.getVoicePermissions})
 	s.registerChannel()
 	s.registerCommands()
 	p.Deadlines.Register(deadline.Deadline{Table: "game_tables", Column: "due_at", Handle: s.applyTimeout, WorkerCount: timeoutWorkerCount})
@@ -46,7 +49,7 @@ func getChannel(tableID uuid.UUID) realtime.Channel {
 
 // updateTable locks a table, applies change, stores the result and announces it. A table without members is deleted.
 func (s *Service) updateTable(ctx context.Context, tx *database.Tx, tableID uuid.UUID, change func(t *table, now time.Time) error) error {
-	t, err := selectTable(ctx, tx, `id = $1 FOR UPDATE`, tableID)
+	t, err := selectTable(ctx, tx, `id = $1 FOR NO KEY UPDATE`, tableID)
 	if err != nil {
 		return err
 	}
