@@ -1,0 +1,11 @@
+import { BalootTable } from '../baloot/BalootTable';
+import type { TableGame, TableGameDefinition } from './types';
+
+/** Every game that is played at a table, in the hub's order. */
+export const tableGames: Record<TableGame, TableGameDefinition> = {
+  baloot: {
+    getTable: () => BalootTable,
+    hasPartners: true,
+    showcase: { gradient: 'hero', cards: ['JC', 'KH', 'AS'] },
+  },
+};
