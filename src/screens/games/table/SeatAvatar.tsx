@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Icon, type IconName } from '../../../components/ui/Icon';
+import { SpeakingRing } from '../../../components/voice/SpeakingRing';
 import type { ColorRole } from '../../../theme/colors';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/theme';
@@ -41,22 +42,17 @@ export function SeatAvatar({ seat, size = 48 }: { seat: Seat; size?: number }): 
   const { colors } = useTheme();
   const { state, turnEndsAtMs } = useTable();
   const status = useSeatStatus(seat);
-  const getSquare = (side: number): { width: number; height: number } => ({ width: side, height: side });
+  const square = { width: size, height: size };
   return (
-    <View style={[styles.center, getSquare(size)]}>
-      {status === 'speaking' && (
-        <>
-          <View style={[styles.speakingRing, styles.outerRing, getSquare(size + RING_GAP * 1.7)]} />
-          <View style={[styles.speakingRing, getSquare(size + RING_GAP * 0.8)]} />
-        </>
-      )}
+    <View style={[styles.center, square]}>
+      {status === 'speaking' && <SpeakingRing />}
       {state.turn?.seat === seat.index && (
         <TimerRing size={size + RING_GAP} endsAtMs={turnEndsAtMs} durationMs={state.turn.durationMs} />
       )}
       {seat.member ? (
         <Avatar member={seat.member} size={size} style={styles.avatar} />
       ) : (
-        <View style={[styles.center, styles.disc, !seat.isBot && styles.vacant, getSquare(size)]}>
+        <View style={[styles.center, styles.disc, !seat.isBot && styles.vacant, square]}>
           <Icon
             name={seat.isBot ? 'robot-outline' : 'account-plus-outline'}
             size={size * 0.5}
@@ -88,13 +84,6 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   vacant: { borderStyle: 'dashed', borderColor: colors.textSecondary, backgroundColor: colors.surface },
-  speakingRing: {
-    position: 'absolute',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.action,
-  },
-  outerRing: { opacity: 0.35 },
   badge: {
     position: 'absolute',
     bottom: -4,
