@@ -6,6 +6,8 @@ import arRooms from './ar/rooms';
 import arAdmin from './ar/admin';
 import arGifts from './ar/gifts';
 import arWallet from './ar/wallet';
+import arBaloot from './ar/baloot';
+import arGames from './ar/games';
 import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
@@ -26,6 +28,8 @@ import enRooms from './en/rooms';
 import enAdmin from './en/admin';
 import enGifts from './en/gifts';
 import enWallet from './en/wallet';
+import enBaloot from './en/baloot';
+import enGames from './en/games';
 import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
@@ -50,6 +54,8 @@ export const resources = {
     admin: arAdmin,
     gifts: arGifts,
     wallet: arWallet,
+    baloot: arBaloot,
+    games: arGames,
     home: arHome,
     news: arNews,
     occasions: arOccasions,
@@ -72,6 +78,8 @@ export const resources = {
     admin: enAdmin,
     gifts: enGifts,
     wallet: enWallet,
+    baloot: enBaloot,
+    games: enGames,
     home: enHome,
     news: enNews,
     occasions: enOccasions,

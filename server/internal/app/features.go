@@ -118,7 +118,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.RTC = rtc.NewService(p, adapters.LiveKit)
 	chatService := chat.NewService(p)
 	f.Rooms = rooms.NewService(p, f.RTC, chatService)
-	f.Tables = tables.NewService(p)
+	f.Tables = tables.NewService(p, f.RTC)
 	f.Sounds = sound.NewService(p, transcoder)
 	f.Clips = clip.NewService(p, transcoder, f.Sounds)
 	f.Media = media.NewService(p, f.Clips)

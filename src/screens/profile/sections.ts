@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { GameRecords } from '../games/GameRecords';
 import type { Profile } from './queries';
 
 export interface ProfileTabProps {
@@ -20,4 +21,4 @@ export interface ProfileTab {
 export const PROFILE_TABS: readonly ProfileTab[] = [];
 
 /** Shown between the profile's buttons and its tabs. One may render nothing. */
-export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [];
+export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [GameRecords];
