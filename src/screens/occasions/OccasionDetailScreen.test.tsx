@@ -89,3 +89,12 @@ test('shares the invitation as text that ends with its link', async () => {
     'https://links.ezwa.test/app/occasions/occasion-1',
   ]);
 });
+
+test("offers a report, and no edit, on another member's occasion", async () => {
+  await renderDetail(createOccasion());
+
+  await pressButton('خيارات أخرى');
+
+  expect(await screen.findByRole('button', { name: 'إبلاغ' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'تعديل المناسبة' })).toBeNull();
+});

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAction } from '../../components/form/useDeleteAction';
+import { useModerationActions } from '../../components/moderation/useModerationActions';
 import { ShareButton } from '../../components/share/ShareButton';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { showToast } from '../../components/ui/overlays';
@@ -25,6 +26,10 @@ export function OccasionHeaderActions({ occasion }: { occasion: Occasion }): Rea
     message: t('delete.message'),
     onConfirm: () => deleteOccasion.mutate(),
   });
+  const { reportAction, reportSheet } = useModerationActions({
+    target: { targetType: 'occasion', targetId: occasion.id },
+    author: occasion.submitter,
+  });
 
   return (
     <>
@@ -41,9 +46,11 @@ export function OccasionHeaderActions({ occasion }: { occasion: Occasion }): Rea
             icon: 'pencil-outline',
             onPress: () => navigation.navigate('OccasionEdit', { occasionId: occasion.id }),
           },
+          isApproved && reportAction,
           (isAdmin || isSubmitter) && deleteAction,
         ]}
       />
+      {reportSheet}
     </>
   );
 }
