@@ -11,6 +11,7 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/sync/errgroup"
 
 	"ezwa/server/internal/account"
 	"ezwa/server/internal/app"
@@ -19,6 +20,12 @@ import (
 )
 
 const usage = "usage: ezwa serve | ezwa migrate | ezwa grant-admin <phone>"
+
+type releaseConfig struct {
+	App            app.Config
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	MetricsAddress string     `env:"METRICS_ADDRESS"`
+}
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
@@ -64,7 +71,7 @@ func grantAdmin(ctx context.Context, phone string) error {
 }
 
 func serve(ctx context.Context) error {
-	config, configErr := env.ParseAs[app.Config]()
+	config, configErr := env.ParseAs[releaseConfig]()
 	adapters, adaptersErr := loadAdapters(ctx)
 	if err := errors.Join(configErr, adaptersErr); err != nil {
 		return err
@@ -72,15 +79,24 @@ func serve(ctx context.Context) error {
 	if _, err := migrateDatabase(); err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	server, err := app.Start(ctx, config, adapters, clock.System{}, logger)
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel}))
+	server, err := app.Start(ctx, config.App, adapters, clock.System{}, logger)
 	if err != nil {
 		return err
 	}
-	listener, err := app.Listen(ctx, config)
-	if err == nil {
-		logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-		err = app.Serve(ctx, listener, server.Handler)
+	return errors.Join(serveListeners(ctx, config, server, logger), server.Close())
+}
+
+func serveListeners(ctx context.Context, config releaseConfig, server *app.App, logger *slog.Logger) error {
+	listener, err := app.Listen(ctx, config.App)
+	if err != nil {
+		return err
 	}
-	return errors.Join(err, server.Close())
+	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	listeners, ctx := errgroup.WithContext(ctx)
+	listeners.Go(func() error { return app.Serve(ctx, listener, server.Handler) })
+	if config.MetricsAddress != "" {
+		listeners.Go(func() error { return server.ServeMetrics(ctx, config.MetricsAddress) })
+	}
+	return listeners.Wait()
 }

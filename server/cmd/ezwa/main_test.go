@@ -1,6 +1,7 @@
 package main
 
 import (
+	"os/exec"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -17,4 +18,12 @@ func TestServeNamesEveryMissingSetting(t *testing.T) {
 	for _, name := range names {
 		require.ErrorContains(t, err, name)
 	}
+}
+
+func TestReleaseBinaryImportsNothingFromDev(t *testing.T) {
+	dependencies, err := exec.CommandContext(t.Context(), "go", "list", "-deps", ".").Output()
+
+	require.NoError(t, err)
+	require.Contains(t, string(dependencies), "ezwa/server/internal/app")
+	require.NotContains(t, string(dependencies), "ezwa/server/dev")
 }

@@ -10,6 +10,8 @@ import (
 	"strconv"
 	"time"
 
+	"github.com/prometheus/client_golang/prometheus"
+
 	"ezwa/server/internal/clip"
 	"ezwa/server/internal/clock"
 	"ezwa/server/internal/httpapi"
@@ -24,6 +26,7 @@ type App struct {
 	Platform *platform.Platform
 	Features *Features
 	Handler  http.Handler
+	Metrics  *prometheus.Registry
 
 	stopWorkers func()
 }
@@ -44,8 +47,9 @@ func Start(ctx context.Context, config Config, adapters Adapters, clock clock.Cl
 	if err != nil {
 		return nil, errors.Join(err, p.Close())
 	}
-	handler := httpapi.AddRequestContext(p.Router, config.Platform.TrustedProxyCount)
-	return &App{Platform: p, Features: features, Handler: handler, stopWorkers: stopWorkers}, nil
+	metrics := newMetrics(p)
+	handler := httpapi.AddRequestContext(httpapi.ObserveRequests(p.Router, metrics), config.Platform.TrustedProxyCount)
+	return &App{Platform: p, Features: features, Handler: handler, Metrics: metrics, stopWorkers: stopWorkers}, nil
 }
 
 // Close closes the sockets, stops the workers and releases the connections.

@@ -168,3 +168,8 @@ func (h *Hub) runMaintenance(ctx context.Context) {
 		}
 	}
 }
+
+// CountConnections returns the number of this process's open sockets.
+func (h *Hub) CountConnections() int {
+	return len(h.connections.listAll())
+}
