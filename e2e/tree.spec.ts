@@ -49,6 +49,7 @@ test('an admin moves a family to another sub-clan', async ({ server, openApp }) 
 
   await page.getByRole('button', { name: 'خيارات أخرى' }).click();
   await page.getByRole('button', { name: 'تعديل أو نقل' }).click();
+  await expect(page.getByRole('textbox', { name: 'الاسم' })).toHaveValue('المطلق');
   await page.getByRole('button', { name: 'فخذ آل حمدان' }).click();
   await page.getByRole('button', { name: /فرع آل غانم/ }).click();
   await page.getByRole('button', { name: /فخذ آل عايد/ }).click();

@@ -44,12 +44,12 @@ test('a member browses, requests a link and proposes', async ({ server, openApp 
   await page.getByRole('button', { name: 'اربطني هنا' }).click();
   await expect(page.getByText('طلب ربطك عند المشرفين')).toBeVisible();
   await capture(page, 'link-pending');
+  await page.getByRole('button', { name: 'إغلاق' }).click();
   await page.getByRole('button', { name: 'طلباتي' }).click();
   await expect(page.getByText('معتمد', { exact: true })).toBeVisible();
   await captureVariants(page, 'my-requests');
   await page.getByRole('button', { name: 'رجوع' }).click();
   await setOffline(page, true);
-  await page.getByRole('button', { name: 'إغلاق' }).click();
   await page.getByRole('button', { name: 'افتح آل ثامر' }).click();
   await capture(page, 'tree-offline');
 });

@@ -24,7 +24,7 @@ var (
 )
 
 // Normalize returns a comparison key for text: two spellings of one word or name share a key.
-// It removes diacritics and tatweel, unifies hamza, alef maqsura, teh marbuta, Persian letters,
+// It removes diacritics and tatweel, unifies hamza, alef maqsura, ta marbuta, Persian letters,
 // digits and letter case, turns punctuation into single spaces, and joins compound names.
 // The key is not for display.
 //

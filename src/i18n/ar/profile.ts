@@ -6,6 +6,7 @@ export default {
   showInTree: 'في الشجرة',
   findFamily: 'اربط نسبك',
   findMembers: 'ابحث عن ربعك',
+  edit: 'عدّل ملفك',
   share: 'مشاركة الملف',
   commonNode: { title: 'تلتقون في {{name}}', subtitle: 'أقرب نسب يجمعكم في الشجرة' },
   lists: {

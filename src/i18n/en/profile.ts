@@ -6,6 +6,7 @@ export default {
   showInTree: 'In the tree',
   findFamily: 'Find your family',
   findMembers: 'Find relatives',
+  edit: 'Edit profile',
   share: 'Share profile',
   commonNode: { title: 'You meet at {{name}}', subtitle: 'Your nearest shared line in the tree' },
   lists: {

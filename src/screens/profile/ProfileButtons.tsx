@@ -23,6 +23,14 @@ export function ProfileButtons({ profile }: { profile: Profile }): ReactElement 
         size="medium"
         style={styles.button}
       />
+      {isSelf && (
+        <Button
+          icon="pencil-outline"
+          label={t('edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+          style={styles.button}
+        />
+      )}
       {hasTreeButton && (
         <Button
           variant="outlined"

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSetBlocked } from '../../components/moderation/queries';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Gradient } from '../../components/ui/Gradient';
 import { QueryView, getAvailableData } from '../../components/ui/QueryView';
@@ -18,7 +19,7 @@ import { ProfileButtons } from './ProfileButtons';
 import { ProfileHero } from './ProfileHero';
 import { ProfileMenu } from './ProfileMenu';
 import { ProfileStats } from './ProfileStats';
-import { useProfile, useUnblock, type Profile } from './queries';
+import { useProfile, type Profile } from './queries';
 import { PROFILE_SECTIONS, PROFILE_TABS } from './sections';
 
 export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
@@ -82,7 +83,7 @@ function ProfileContent({ profile }: { profile: Profile }): ReactElement {
 function BlockedProfile({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation('profile');
   const isOnline = useIsOnline();
-  const unblock = useUnblock(profile.member.id);
+  const setBlocked = useSetBlocked();
   return (
     <ScrollContent>
       <ProfileHero profile={profile} />
@@ -93,8 +94,8 @@ function BlockedProfile({ profile }: { profile: Profile }): ReactElement {
         message={t('blocked.message')}
         action={{
           label: t('blocked.unblock'),
-          onPress: unblock.mutate,
-          isLoading: unblock.isPending,
+          onPress: () => setBlocked.mutate({ memberId: profile.member.id, isBlocked: false }),
+          isLoading: setBlocked.isPending,
           isDisabled: !isOnline,
         }}
       />

@@ -1,7 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { showErrorToast } from '../../components/form/showErrors';
 import { useApi } from '../../services/api/ApiProvider';
-import { useApiMutation, type Mutation } from '../../services/api/mutations';
 import type { Schemas } from '../../services/api/types';
 import { useCursorList, type CursorList } from '../../services/api/useCursorList';
 
@@ -18,13 +16,4 @@ export function useProfile(userId: string): UseQueryResult<Profile> {
 
 export function useFollowList(userId: string, list: FollowListName): CursorList<Schemas['ListedMember']> {
   return useCursorList(`/users/{id}/${list}`, { params: { path: { id: userId } } });
-}
-
-export function useUnblock(userId: string): Mutation {
-  const api = useApi();
-  return useApiMutation({
-    mutationFn: () => api.request('delete', '/users/{id}/block', { params: { path: { id: userId } } }),
-    invalidates: ['/users/{id}'],
-    onError: showErrorToast,
-  });
 }

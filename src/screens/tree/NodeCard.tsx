@@ -34,6 +34,7 @@ export function NodeCard({
   const styles = useStyles();
   const { node, isExpandable, isExpanded, isOnOwnLine } = row;
   const isRoot = node.level === 'tribe';
+  const levelName = t(`levels.${node.level}`);
   const textColor = isRoot ? 'onHero' : 'text';
   const detailColor = isRoot ? 'onHeroSecondary' : 'textSecondary';
   const markerColor = isOnOwnLine ? 'action' : 'outline';
@@ -67,7 +68,7 @@ export function NodeCard({
             {node.name}
           </Text>
           <Text variant="caption" color={detailColor} maxFontSizeMultiplier={1.4}>
-            {t(`levels.${node.level}`)}
+            {levelName !== node.name && levelName}
           </Text>
           {isOwnNode && <Tag tone="action" label={t('youAreHere')} />}
         </View>
@@ -97,13 +98,13 @@ const useStyles = createStyles(({ colors, isDark, radii, spacing }) => ({
     minHeight: ROW_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.row,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   ownLine: { backgroundColor: colors.actionSoft, borderColor: isDark ? green[600] : green[300] },
   root: { borderColor: green[700], backgroundColor: green[700] },
-  selected: { borderColor: colors.action },
+  selected: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
   body: {
     flex: 1,
     alignSelf: 'stretch',

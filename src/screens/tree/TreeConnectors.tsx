@@ -29,7 +29,7 @@ export function TreeConnectors({ hasNextSiblings, isHighlighted }: TreeConnector
   const isMirrored = useDirection() === 'rtl';
   const depth = hasNextSiblings.length;
   const width = getIndent(depth);
-  const lineColor = isDark ? green[700] : green[200];
+  const lineColor = isDark ? green[600] : green[300];
   const elbowX = getIndent(depth - 1) + LINE_OFFSET;
   return (
     <View aria-hidden style={[styles.gutter, { width }, isMirrored && styles.mirrored]}>
@@ -46,7 +46,7 @@ export function TreeConnectors({ hasNextSiblings, isHighlighted }: TreeConnector
           d={`M${elbowX} 0V${ELBOW_Y - CORNER_RADIUS}q0 ${CORNER_RADIUS} ${CORNER_RADIUS} ${CORNER_RADIUS}H${width}`}
           fill="none"
           stroke={isHighlighted ? colors.action : lineColor}
-          strokeWidth={isHighlighted ? 2.5 : 1.5}
+          strokeWidth={isHighlighted ? 3 : 1.5}
         />
       </Svg>
     </View>

@@ -33,7 +33,7 @@ export function TreeList({
   root,
   initiallyExpandedIds = [],
   ownLineIds = [],
-  deepestLevel,
+  deepestLevel = 'family',
   selectedId,
   onSelect,
   onRefresh,
@@ -59,7 +59,8 @@ export function TreeList({
   const setExpanded = (nodeId: string, isExpanded: boolean): void =>
     setExpansions((previous) => ({ ...previous, [nodeId]: isExpanded }));
   const selectNode = (node: TreeNode): void => {
-    if (node.hasChildren && node.level !== deepestLevel) {
+    // A node without children is expanded too, so that its first child shows when it is added.
+    if (node.level !== deepestLevel) {
       setExpanded(node.id, true);
     }
     onSelect(node);

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
+import { MenuGroup, MenuRow } from '../../components/ui/Menu';
 import { QueryView, getAvailableData } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
@@ -33,16 +33,6 @@ export function TreeScreen({ route, navigation }: ScreenProps<'Tree'>): ReactEle
 
   const ownLineIds = ownNode && [...ownNode.ancestors, ownNode.node].map((node) => node.id);
   const clearSelection = (): void => setSelectedId(undefined);
-  const trailing = (
-    <>
-      <SearchButton type="treeNode" />
-      <IconButton
-        icon="clipboard-text-clock-outline"
-        label={t('requests.title')}
-        onPress={() => navigation.navigate('TreeRequests')}
-      />
-    </>
-  );
 
   return (
     <Screen
@@ -50,7 +40,7 @@ export function TreeScreen({ route, navigation }: ScreenProps<'Tree'>): ReactEle
         <StackHeader
           title={t('title')}
           subtitle={t(branchNodeId ? 'subtitleLinked' : 'subtitleUnlinked')}
-          trailing={trailing}
+          trailing={<SearchButton type="treeNode" />}
         />
       }
       footer={selectedId && <NodePanel key={selectedId} nodeId={selectedId} onClose={clearSelection} />}
@@ -66,11 +56,17 @@ export function TreeScreen({ route, navigation }: ScreenProps<'Tree'>): ReactEle
               onSelect={(node) => setSelectedId(node.id)}
               onRefresh={() => invalidateQueries(queryClient, TREE_QUERIES)}
               footer={
-                rootNode.hasChildren ? undefined : (
-                  <View style={styles.empty}>
-                    <EmptyTree rootId={rootNode.id} />
-                  </View>
-                )
+                <View style={styles.footer}>
+                  {!rootNode.hasChildren && <EmptyTree rootId={rootNode.id} />}
+                  <MenuGroup>
+                    <MenuRow
+                      icon="history"
+                      title={t('requests.title')}
+                      subtitle={t('requests.subtitle')}
+                      onPress={() => navigation.navigate('TreeRequests')}
+                    />
+                  </MenuGroup>
+                </View>
               }
             />
           )
@@ -100,5 +96,5 @@ function EmptyTree({ rootId }: { rootId: string }): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  empty: { marginTop: spacing.xxxl },
+  footer: { gap: spacing.listGap, marginTop: spacing.sectionGap },
 }));

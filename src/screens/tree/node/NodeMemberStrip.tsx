@@ -64,7 +64,7 @@ export function NodeMemberStrip({ detail }: { detail: TreeNodeDetail }): ReactEl
         >
           <View style={styles.remainder}>
             <Text
-              variant="caption"
+              variant="bodySmall"
               weight="bold"
               color="action"
               allowFontScaling={false}

@@ -6,6 +6,7 @@ import { OverflowMenu } from '../../../components/ui/OverflowMenu';
 import { askConfirmation } from '../../../components/ui/overlays';
 import { useCurrentUser, useIsAdmin } from '../../../services/session/currentUser';
 import { useIsOnline } from '../../../utils/useIsOnline';
+
 import { formatNodeTitle } from '../nodeNames';
 import { useUnlink } from '../queries';
 import { getChildLevel, type TreeNode } from '../types';
@@ -70,6 +71,11 @@ export function NodeMenu({ node, onDeleted }: NodeMenuProps): ReactElement {
         label: t('import.title'),
         onPress: () => navigation.navigate('TreeImport'),
       },
+    !isAdmin && {
+      icon: 'history',
+      label: t('requests.title'),
+      onPress: () => navigation.navigate('TreeRequests'),
+    },
     isOwnNode && {
       icon: 'link-variant-off',
       label: t('unlink.action'),

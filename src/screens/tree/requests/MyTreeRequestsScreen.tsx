@@ -35,7 +35,7 @@ export function MyTreeRequestsScreen(): ReactElement {
           </RequestCard>
         )}
         empty={{
-          icon: 'clipboard-text-clock-outline',
+          icon: 'history',
           title: t('requests.emptyTitle'),
           message: t('requests.emptyMessage'),
         }}

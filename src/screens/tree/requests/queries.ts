@@ -44,7 +44,7 @@ export function useWithdrawRequest(): (requestId: string) => Promise<void> {
     const isConfirmed = await askConfirmation({
       icon: 'undo',
       title: t('requests.withdrawTitle'),
-      confirmLabel: t('requests.withdraw'),
+      confirmLabel: t('requests.confirmWithdrawal'),
       isDestructive: true,
     });
     if (isConfirmed) {
