@@ -10,6 +10,7 @@ import (
 
 	"ezwa/server/api"
 	"ezwa/server/internal/deadline"
+	"ezwa/server/internal/gift"
 	"ezwa/server/internal/jobs"
 	"ezwa/server/internal/platform"
 	"ezwa/server/internal/realtime"
@@ -34,8 +35,8 @@ type Service struct {
 	sounds     *sound.Service
 }
 
-// NewService registers the transcoding job, the expiry deadline, the reel channel and the reportable content.
-func NewService(p *platform.Platform, transcoder *transcode.Transcoder, sounds *sound.Service) *Service {
+// NewService registers the transcoding job, the expiry deadline, the reel channel, reports and gifts.
+func NewService(p *platform.Platform, transcoder *transcode.Transcoder, sounds *sound.Service, gifts *gift.Service) *Service {
 	s := &Service{Platform: p, transcoder: transcoder, sounds: sounds}
 	p.Jobs.Register(jobs.Job{
 		Name:         transcodeJobName,
@@ -49,6 +50,7 @@ func NewService(p *platform.Platform, transcoder *transcode.Transcoder, sounds *
 	p.Reportables[api.ReportTargetTypeReel] = s.newReportableClip(api.ClipKindReel)
 	p.Reportables[api.ReportTargetTypeStory] = s.newReportableClip(api.ClipKindStory)
 	p.Reportables[api.ReportTargetTypeReelComment] = platform.Reportable{Load: s.loadReportedComment, Remove: s.removeComment}
+	gifts.RegisterContext(api.GiftContextTypeReel, gift.Context{ChannelKind: reelChannelKind, Authorize: s.authorizeGift})
 	p.OnAccountDeletion.Add(s.deleteMemberContent)
 	return s
 }
