@@ -11,6 +11,7 @@ import arGames from './ar/games';
 import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
+import arReels from './ar/reels';
 import arThread from './ar/thread';
 import arProfile from './ar/profile';
 import arSearch from './ar/search';
@@ -33,6 +34,7 @@ import enGames from './en/games';
 import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
+import enReels from './en/reels';
 import enThread from './en/thread';
 import enProfile from './en/profile';
 import enSearch from './en/search';
@@ -59,6 +61,7 @@ export const resources = {
     home: arHome,
     news: arNews,
     occasions: arOccasions,
+    reels: arReels,
     thread: arThread,
     profile: arProfile,
     search: arSearch,
@@ -83,6 +86,7 @@ export const resources = {
     home: enHome,
     news: enNews,
     occasions: enOccasions,
+    reels: enReels,
     thread: enThread,
     profile: enProfile,
     search: enSearch,

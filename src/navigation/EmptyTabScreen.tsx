@@ -9,7 +9,7 @@ import { TabHeader } from '../components/ui/TabHeader';
 import type { TabParamList } from './types';
 
 interface Props {
-  tabName: Exclude<keyof TabParamList, 'Home' | 'More'>;
+  tabName: Exclude<keyof TabParamList, 'Home' | 'Reels' | 'More'>;
   icon: IconName;
 }
 

@@ -5,6 +5,7 @@ export { gamesRoutes } from '../screens/games/routes';
 export { newsRoutes } from '../screens/news/routes';
 export { occasionRoutes } from '../screens/occasions/routes';
 export { profileRoutes } from '../screens/profile/routes';
+export { reelsRoutes } from '../screens/reels/routes';
 export { searchRoutes } from '../screens/search/routes';
 export { treeRoutes } from '../screens/tree/routes';
 export { roomRoutes } from '../screens/rooms/routes';

@@ -120,7 +120,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Rooms = rooms.NewService(p, f.RTC, chatService)
 	f.Tables = tables.NewService(p, f.RTC)
 	f.Sounds = sound.NewService(p, transcoder)
-	f.Clips = clip.NewService(p, transcoder, f.Sounds)
+	f.Clips = clip.NewService(p, transcoder, f.Sounds, f.Gifts)
 	f.Media = media.NewService(p, f.Clips)
 	f.Home = &home.Service{
 		Clips:     f.Clips,

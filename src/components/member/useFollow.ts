@@ -28,7 +28,7 @@ export function useFollow(userId: string): Mutation<void, boolean> {
     mutationFn: (isFollowing: boolean) =>
       api.request(isFollowing ? 'put' : 'delete', '/users/{id}/follow', { params: { path: { id: userId } } }),
     getUpdates: (isFollowing) => getFollowUpdates(userId, isFollowing),
-    invalidates: ['/users/{id}', '/home'],
+    invalidates: ['/users/{id}', '/home', '/stories'],
     onError: showErrorToast,
   });
 }

@@ -9,11 +9,6 @@ export default {
   },
   occasions: 'مناسبات قادمة',
   noOtherNews: 'ما فيه أخبار ثانية',
-  reels: {
-    title: 'أحدث المقاطع',
-    emptyTitle: 'ما فيه مقاطع بعد',
-    emptyMessage: 'مقاطع ربعك تظهر هنا',
-  },
   topics: {
     title: 'من الساحة',
     emptyTitle: 'الساحة هادية',

@@ -3,7 +3,6 @@ export default {
   empty: {
     Live: 'ما فيه بث الآن',
     Rooms: 'ما فيه مجالس مفتوحة',
-    Reels: 'ما فيه مقاطع بعد',
     message: 'كل جديد من ربعك يظهر هنا',
   },
   unavailable: {

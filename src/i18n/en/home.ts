@@ -9,11 +9,6 @@ export default {
   },
   occasions: 'Upcoming occasions',
   noOtherNews: 'No other news',
-  reels: {
-    title: 'Latest reels',
-    emptyTitle: 'No reels yet',
-    emptyMessage: 'Reels from your kin appear here',
-  },
   topics: {
     title: 'From the Square',
     emptyTitle: 'The Square is quiet',

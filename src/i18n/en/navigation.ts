@@ -3,7 +3,6 @@ export default {
   empty: {
     Live: 'Nobody is live now',
     Rooms: 'No open rooms',
-    Reels: 'No reels yet',
     message: 'Everything new from your tribe appears here',
   },
   unavailable: {

@@ -52,5 +52,12 @@ export const ADMIN_TOOLS: readonly AdminTool[] = [
     screen: 'TreeImport',
   },
   ...WALLET_TOOLS,
+  {
+    icon: 'music-note',
+    tint: 'plum',
+    getTitle: () => i18n.t('sounds.title', { ns: 'reels' }),
+    getSubtitle: () => i18n.t('sounds.subtitle', { ns: 'reels' }),
+    screen: 'AdminSounds',
+  },
   ...MODERATION_TOOLS,
 ];

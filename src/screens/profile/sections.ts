@@ -1,5 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { GameRecords } from '../games/GameRecords';
+import { i18n } from '../../i18n/i18n';
+import { MemberReels } from '../reels/MemberReels';
 import type { Profile } from './queries';
 
 export interface ProfileTabProps {
@@ -18,7 +20,9 @@ export interface ProfileTab {
 }
 
 /** The lists of a member's content, in order. */
-export const PROFILE_TABS: readonly ProfileTab[] = [];
+export const PROFILE_TABS: readonly ProfileTab[] = [
+  { getLabel: () => i18n.t('title', { ns: 'reels' }), Content: MemberReels },
+];
 
 /** Shown between the profile's buttons and its tabs. One may render nothing. */
 export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [GameRecords];

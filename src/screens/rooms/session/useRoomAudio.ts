@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMediaSession, useMediaState } from '../../../services/media/useMediaSession';
-import { useMicrophonePermission } from '../../../services/media/useMicrophonePermission';
+import { usePermission } from '../../../services/native/usePermission';
 import { useAdapters } from '../../../services/native/AdaptersProvider';
 import { useCurrentUser } from '../../../services/session/currentUser';
 import { leaveRoom, useRoomStore } from '../../../store/room';
@@ -21,7 +21,7 @@ export function useRoomAudio(roomId: string): void {
   const isClosed = useRoomStore((state) => state.channelState.status === 'closed');
   const isSelfMuted = useRoomStore((state) => state.isSelfMuted);
   const audioOutput = useRoomStore((state) => state.audioOutput);
-  const permission = useMicrophonePermission(seat !== undefined);
+  const permission = usePermission('microphone', seat !== undefined);
   const isMicrophoneDenied = permission === 'denied';
 
   const mediaClient = useMediaSession({
