@@ -55,11 +55,17 @@ func SplitAt[T, K any](rows []T, size int, getKey func(T) K) (items []T, nextCur
 	if len(rows) <= size {
 		return rows, nil, nil
 	}
-	encoded, err := json.Marshal(getKey(rows[size-1]))
+	nextCursor, err = EncodeCursor(getKey(rows[size-1]))
+	return rows[:size], nextCursor, err
+}
+
+// EncodeCursor returns the cursor from which DecodeCursor restores key.
+func EncodeCursor[K any](key K) (*string, error) {
+	encoded, err := json.Marshal(key)
 	if err != nil {
-		return nil, nil, err
+		return nil, err
 	}
-	return rows[:size], new(base64.RawURLEncoding.EncodeToString(encoded)), nil
+	return new(base64.RawURLEncoding.EncodeToString(encoded)), nil
 }
 
 // Result has the fields of every generated page type, so it converts to each of them:

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../utils/useIsOnline';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { IconButton } from '../ui/IconButton';
-import { Input } from '../ui/Input';
+import { Input, type InputProps } from '../ui/Input';
 
 /** The count appears only above this fraction of the limit, to keep the composer low. */
 const COUNTER_THRESHOLD = 0.8;
@@ -22,7 +22,8 @@ interface MessageComposerProps<Message> {
   phrases: readonly string[];
   placeholder: string;
   isCondolence?: boolean;
-  onSent?: () => void;
+  inputRef?: InputProps['ref'];
+  onSent?: (message: Message) => void;
 }
 
 /** Phrase chips, an input that keeps its draft, and a send button: for a `BottomBar` or a sheet's footer. */
@@ -33,6 +34,7 @@ export function MessageComposer<Message>({
   phrases,
   placeholder,
   isCondolence = false,
+  inputRef,
   onSent,
 }: MessageComposerProps<Message>): ReactElement {
   const { t } = useTranslation(['thread', 'common']);
@@ -55,26 +57,29 @@ export function MessageComposer<Message>({
     changeText(characterCount > 0 ? text.trimEnd() + t('common:listSeparator') + phrase : phrase);
   const submitMessage = (): void =>
     sendMessage.mutate(cleanText(text), {
-      onSuccess: () => {
+      onSuccess: (message) => {
         setText('');
-        onSent?.();
+        onSent?.(message);
       },
     });
 
   return (
     <>
-      <ChipRow style={styles.phrases}>
-        {phrases.map((phrase) => (
-          <Chip
-            key={phrase}
-            label={phrase}
-            tint={isCondolence ? 'slate' : 'green'}
-            onPress={() => appendPhrase(phrase)}
-          />
-        ))}
-      </ChipRow>
+      {phrases.length > 0 && (
+        <ChipRow style={styles.phrases}>
+          {phrases.map((phrase) => (
+            <Chip
+              key={phrase}
+              label={phrase}
+              tint={isCondolence ? 'slate' : 'green'}
+              onPress={() => appendPhrase(phrase)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <View style={styles.inputRow}>
         <Input
+          ref={inputRef}
           multiline
           value={text}
           onChangeText={changeText}

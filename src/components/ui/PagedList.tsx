@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 import { useTheme } from '../../theme/theme';
@@ -19,10 +19,11 @@ export interface PagedQueryState<Item> extends QueryState<Item[]> {
 
 type ListProps<Item> = Pick<
   FlatListProps<Item>,
-  'numColumns' | 'columnWrapperStyle' | 'contentContainerStyle' | 'style'
+  'onScrollToIndexFailed' | 'numColumns' | 'columnWrapperStyle' | 'contentContainerStyle' | 'style'
 >;
 
 interface PagedListProps<Item> extends ListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
   query: PagedQueryState<Item>;
   /** `items` is the whole list, so that a row can compare itself with the previous one. */
   renderItem: (item: Item, index: number, items: readonly Item[]) => ReactElement;
