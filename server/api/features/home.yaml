@@ -16,4 +16,4 @@ components:
         news: { type: array, items: { $ref: '#/components/schemas/NewsItem' } }
         occasions: { type: array, items: { $ref: '#/components/schemas/Occasion' } }
         reels: { type: array, items: { $ref: '#/components/schemas/Clip' } }
-        topics: { type: array, items: { type: object } }
+        topics: { type: array, items: { $ref: '#/components/schemas/Topic' } }

@@ -30,6 +30,7 @@ var steps = []func(ctx context.Context, tribe *Tribe) error{
 	loadNews,
 	loadOccasions,
 	loadReels,
+	loadTopics,
 	loadTables,
 }
 

@@ -6,6 +6,7 @@ import (
 	"ezwa/server/internal/billing"
 	"ezwa/server/internal/chat"
 	"ezwa/server/internal/clip"
+	"ezwa/server/internal/forum"
 	"ezwa/server/internal/gift"
 	"ezwa/server/internal/home"
 	"ezwa/server/internal/inbox"
@@ -56,6 +57,7 @@ type (
 	Clips      = clip.Service
 	Billing    = billing.Service
 	Gifts      = gift.Service
+	Forum      = forum.Service
 	Home       = home.Service
 	Inbox      = inbox.Service
 	Media      = media.Service
@@ -81,6 +83,7 @@ type Features struct {
 	*Clips
 	*Billing
 	*Gifts
+	*Forum
 	*Home
 	*Inbox
 	*Media
@@ -114,6 +117,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Billing = billing.NewService(p, adapters.Stores)
 	f.Threads = thread.NewService(p)
 	f.News = news.NewService(p, f.Threads)
+	f.Forum = forum.NewService(p)
 	f.Occasions = occasion.NewService(p, f.Threads)
 	f.RTC = rtc.NewService(p, adapters.LiveKit)
 	chatService := chat.NewService(p)
@@ -124,6 +128,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Media = media.NewService(p, f.Clips)
 	f.Home = &home.Service{
 		Clips:     f.Clips,
+		Forum:     f.Forum,
 		News:      f.News,
 		Occasions: f.Occasions,
 	}

@@ -6,11 +6,13 @@ import (
 
 	"ezwa/server/api"
 	"ezwa/server/internal/clip"
+	"ezwa/server/internal/forum"
 	"ezwa/server/internal/news"
 	"ezwa/server/internal/occasion"
 )
 
 const (
+	topicCount    = 5
 	newsCount     = 3
 	occasionCount = 3
 )
@@ -18,6 +20,7 @@ const (
 // Service handles /home.
 type Service struct {
 	Clips     *clip.Service
+	Forum     *forum.Service
 	News      *news.Service
 	Occasions *occasion.Service
 }
@@ -39,6 +42,8 @@ func (s *Service) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.
 		return nil, err
 	}
 
-	home.Topics = []map[string]any{}
+	if home.Topics, err = s.Forum.ListLatest(ctx, topicCount); err != nil {
+		return nil, err
+	}
 	return api.GetHome200JSONResponse(home), nil
 }

@@ -60,6 +60,14 @@ var sources = []source{
 		visibility: `o.status = 'approved' AND ` + member.IsVisible("u", "$1"),
 		order:      `o.date DESC`,
 	},
+	{
+		targetType: api.TargetTypeTopic,
+		columns:    `t.id, t.title, left(t.body, 160), t.kind, NULL::date, NULL::record`,
+		tables:     `topics t JOIN users u ON u.id = t.author_id`,
+		text:       `t.title || ' ' || t.body`,
+		visibility: member.IsVisible("u", "$1"),
+		order:      `t.created_at DESC`,
+	},
 }
 
 // buildSelect selects the visible rows. The viewer is referred to even where visibility ignores them,
