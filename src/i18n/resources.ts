@@ -8,6 +8,7 @@ import arGifts from './ar/gifts';
 import arWallet from './ar/wallet';
 import arBaloot from './ar/baloot';
 import arGames from './ar/games';
+import arForum from './ar/forum';
 import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
@@ -31,6 +32,7 @@ import enGifts from './en/gifts';
 import enWallet from './en/wallet';
 import enBaloot from './en/baloot';
 import enGames from './en/games';
+import enForum from './en/forum';
 import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
@@ -58,6 +60,7 @@ export const resources = {
     wallet: arWallet,
     baloot: arBaloot,
     games: arGames,
+    forum: arForum,
     home: arHome,
     news: arNews,
     occasions: arOccasions,
@@ -83,6 +86,7 @@ export const resources = {
     wallet: enWallet,
     baloot: enBaloot,
     games: enGames,
+    forum: enForum,
     home: enHome,
     news: enNews,
     occasions: enOccasions,

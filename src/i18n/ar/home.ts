@@ -9,9 +9,4 @@ export default {
   },
   occasions: 'مناسبات قادمة',
   noOtherNews: 'ما فيه أخبار ثانية',
-  topics: {
-    title: 'من الساحة',
-    emptyTitle: 'الساحة هادية',
-    emptyMessage: 'النقاشات والأسئلة تظهر هنا',
-  },
 };

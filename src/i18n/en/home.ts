@@ -9,9 +9,4 @@ export default {
   },
   occasions: 'Upcoming occasions',
   noOtherNews: 'No other news',
-  topics: {
-    title: 'From the Square',
-    emptyTitle: 'The Square is quiet',
-    emptyMessage: 'Discussions and questions appear here',
-  },
 };

@@ -6,11 +6,11 @@ import { useIsAdmin } from '../../services/session/currentUser';
 
 /** Shown while the tribe has no content at all. */
 export function FirstPostPrompt(): ReactElement {
-  const { t } = useTranslation(['home', 'news', 'occasions']);
+  const { t } = useTranslation(['home', 'news', 'forum']);
   const navigation = useNavigation();
   const action = useIsAdmin()
     ? { label: t('news:form.titles.news'), onPress: () => navigation.navigate('NewsCreate') }
-    : { label: t('occasions:add'), onPress: () => navigation.navigate('OccasionCreate') };
+    : { label: t('forum:empty.action'), onPress: () => navigation.navigate('TopicCreate') };
   return (
     <EmptyState
       icon="newspaper-variant-outline"

@@ -7,11 +7,11 @@ import { SkeletonDetail } from '../../components/ui/Skeleton';
 import { invalidateQueries } from '../../services/api/queryKeys';
 import { LatestReels } from '../reels/LatestReels';
 import { StoriesRow } from '../reels/stories/StoriesRow';
+import { LatestTopics } from '../forum/LatestTopics';
 import { FirstPostPrompt } from './FirstPostPrompt';
 import { HomeHeader } from './HomeHeader';
 import { NewsSection } from './NewsSection';
 import { OccasionsSection } from './OccasionsSection';
-import { TopicsSection } from './TopicsSection';
 import { useHome, type Home } from './queries';
 
 export function HomeScreen(): ReactElement {
@@ -26,7 +26,7 @@ export function HomeScreen(): ReactElement {
             {hasPosts(home) ? <NewsSection news={home.news} /> : <FirstPostPrompt />}
             <OccasionsSection occasions={home.occasions} />
             <LatestReels reels={home.reels} />
-            <TopicsSection />
+            <LatestTopics topics={home.topics} />
           </ScrollContent>
         )}
       </QueryView>

@@ -8,6 +8,7 @@ export type Home = Schemas['Home'];
 /** Loads every section with one request, and again when the feed reports a change. */
 export function useHome(): UseQueryResult<Home> {
   useChannelInvalidation('feed', {
+    'topic.changed': ['/home'],
     'news.changed': ['/home'],
     'occasion.changed': ['/home'],
   });

@@ -2,6 +2,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { GameRecords } from '../games/GameRecords';
 import { i18n } from '../../i18n/i18n';
 import { MemberReels } from '../reels/MemberReels';
+import { MemberTopics } from '../forum/MemberTopics';
+import { ReputationLink } from '../forum/reputation/ReputationLink';
 import type { Profile } from './queries';
 
 export interface ProfileTabProps {
@@ -22,7 +24,9 @@ export interface ProfileTab {
 /** The lists of a member's content, in order. */
 export const PROFILE_TABS: readonly ProfileTab[] = [
   { getLabel: () => i18n.t('title', { ns: 'reels' }), Content: MemberReels },
+  { getLabel: () => i18n.t('topics', { ns: 'forum' }), Content: MemberTopics },
 ];
 
 /** Shown between the profile's buttons and its tabs. One may render nothing. */
 export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [GameRecords];
+export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [ReputationLink];

@@ -38,4 +38,10 @@ export const SEARCH_TYPES: readonly SearchType[] = [
     tint: 'gold',
     getLabel: () => i18n.t('types.occasion', { ns: 'search' }),
   },
+  {
+    targetType: 'topic',
+    icon: 'forum-outline',
+    tint: 'plum',
+    getLabel: () => i18n.t('topics', { ns: 'forum' }),
+  },
 ];
