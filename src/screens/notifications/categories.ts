@@ -16,6 +16,7 @@ const APPEARANCES: Partial<Record<Category, CategoryAppearance>> = {
   reminders: { icon: 'alarm', tint: 'clay' },
   requests: { icon: 'clipboard-check-outline', tint: 'green' },
   follows: { icon: 'account-plus-outline', tint: 'blue' },
+  replies: { icon: 'message-reply-text-outline', tint: 'clay' },
   reels: { icon: 'play-box-multiple-outline', tint: 'plum' },
 };
 
