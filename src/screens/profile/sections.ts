@@ -28,5 +28,4 @@ export const PROFILE_TABS: readonly ProfileTab[] = [
 ];
 
 /** Shown between the profile's buttons and its tabs. One may render nothing. */
-export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [GameRecords];
-export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [ReputationLink];
+export const PROFILE_SECTIONS: readonly ComponentType<{ userId: string }>[] = [ReputationLink, GameRecords];
