@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import type { DevServer } from './DevServer';
+
+const SAMPLE_DURATION_MS = 1500;
+
+/** Resolves once the dev server's LiveKit has started or stopped. */
+export async function setMediaServerRunning(server: DevServer, isRunning: boolean): Promise<void> {
+  const response = await fetch(`${server.url}/dev/media-server`, { method: 'POST', body: JSON.stringify({ isRunning }) });
+  if (!response.ok) {
+    throw new Error(`/dev/media-server answered ${response.status}: ${await response.text()}`);
+  }
+}
+
+/** Makes the page's peer connections measurable. Call it before the page joins a media room. */
+export async function recordPeerConnections(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const connections: RTCPeerConnection[] = [];
+    Reflect.set(globalThis, 'recordedPeerConnections', connections);
+    globalThis.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration?: RTCConfiguration) {
+        super(configuration);
+        connections.push(this);
+      }
+    };
+  });
+}
+
+/** Returns the audio energy that the page receives in the next 1.5 s. Chromium's fake microphone beeps. */
+export function measureReceivedAudioEnergy(page: Page): Promise<number> {
+  return page.evaluate(async (durationMs) => {
+    const connections: RTCPeerConnection[] = Reflect.get(globalThis, 'recordedPeerConnections');
+    const readEnergies = async () => {
+      const energies = new Map<string, number>();
+      for (const connection of connections.filter(({ connectionState }) => connectionState !== 'closed')) {
+        (await connection.getStats()).forEach((report) => {
+          if (report.type === 'inbound-rtp' && report.kind === 'audio') {
+            energies.set(report.id, report.totalAudioEnergy ?? 0);
+          }
+        });
+      }
+      return energies;
+    };
+    const before = await readEnergies();
+    await new Promise((resolve) => setTimeout(resolve, durationMs));
+    const after = await readEnergies();
+    return [...after].reduce((sum, [id, energy]) => sum + energy - (before.get(id) ?? 0), 0);
+  }, SAMPLE_DURATION_MS);
+}
