@@ -192,13 +192,17 @@ components:
     RoomSnapshot:
       type: object
       description: The payload of `snapshot` on a room's channel.
-      required: [details, seats, requests, messages, listenerCount, serverTime]
+      required: [details, seats, requests, messages, listenerCount, giftCoinsByUser, serverTime]
       properties:
         details: { $ref: '#/components/schemas/RoomDetails' }
         seats: { type: array, items: { $ref: '#/components/schemas/RoomSeat' } }
         requests: { type: array, items: { $ref: '#/components/schemas/SeatRequest' } }
         messages: { type: array, items: { $ref: '#/components/schemas/ChatMessage' } }
         listenerCount: { type: integer }
+        giftCoinsByUser:
+          type: object
+          description: The coins that each member was given in this room, by user id.
+          additionalProperties: { type: integer }
         votedForId: { type: string, format: uuid, description: The member's vote in the current contest. }
         serverTime: { type: string, format: date-time, description: Lets countdowns ignore the phone's clock. }
     RoomDetails:

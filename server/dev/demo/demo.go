@@ -29,6 +29,7 @@ var steps = []func(ctx context.Context, tribe *Tribe) error{
 	loadFollows,
 	loadNews,
 	loadOccasions,
+	loadRooms,
 	loadReels,
 	loadTopics,
 	loadTables,

@@ -121,7 +121,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Occasions = occasion.NewService(p, f.Threads)
 	f.RTC = rtc.NewService(p, adapters.LiveKit)
 	chatService := chat.NewService(p)
-	f.Rooms = rooms.NewService(p, f.RTC, chatService)
+	f.Rooms = rooms.NewService(p, f.RTC, chatService, f.Gifts)
 	f.Tables = tables.NewService(p, f.RTC)
 	f.Sounds = sound.NewService(p, transcoder)
 	f.Clips = clip.NewService(p, transcoder, f.Sounds, f.Gifts)

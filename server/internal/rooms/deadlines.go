@@ -72,15 +72,19 @@ func (r *room) withdrawMember(userID uuid.UUID, now time.Time) {
 }
 
 // recordMediaPresence starts the hold of each speaker who has no media connection. An outage of the
-// media server is nobody's absence, so it stops every hold.
+// media server is nobody's absence, so it starts no hold and lets none run out.
 func (r *room) recordMediaPresence(presence rtc.Presence, now time.Time) {
+	holdEndsAt := now.Add(seatHoldTimeout)
 	for index := range r.Seats {
 		seat := &r.Seats[index]
 		_, isConnected := presence.Participants[seat.UserID]
-		if isConnected || !presence.IsKnown {
+		switch {
+		case isConnected || !seat.isOccupied():
 			seat.MediaDeadline = nil
-		} else if seat.isOccupied() && seat.MediaDeadline == nil {
-			seat.MediaDeadline = new(now.Add(seatHoldTimeout))
+		case presence.IsKnown && seat.MediaDeadline == nil:
+			seat.MediaDeadline = &holdEndsAt
+		case !presence.IsKnown && seat.MediaDeadline != nil && seat.MediaDeadline.Before(holdEndsAt):
+			seat.MediaDeadline = &holdEndsAt
 		}
 	}
 }

@@ -82,6 +82,7 @@ func TestF18MediaReconnectionAfter25SecondsKeepsTheSeat(t *testing.T) {
 	room.server.Advance(t, 25*time.Second-reconcileInterval)
 
 	speaker.ConnectMedia(t, room.channel)
+	require.NoError(t, room.server.Features.RTC.Reconcile(t.Context()))
 	room.server.Advance(t, time.Minute)
 
 	require.Equal(t, &speaker.ID, room.getSeat(t, 2).UserID)
@@ -110,7 +111,9 @@ func TestMediaOutageKeepsTheSeats(t *testing.T) {
 	room.server.Advance(t, reconcileInterval)
 
 	media.IsDown.Store(true)
-	room.server.Advance(t, 10*time.Minute)
+	for range 12 {
+		room.server.Advance(t, reconcileInterval)
+	}
 
 	require.Equal(t, &speaker.ID, room.getSeat(t, 2).UserID)
 }

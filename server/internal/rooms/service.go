@@ -7,6 +7,7 @@ import (
 	"ezwa/server/api"
 	"ezwa/server/internal/chat"
 	"ezwa/server/internal/deadline"
+	"ezwa/server/internal/gift"
 	"ezwa/server/internal/platform"
 	"ezwa/server/internal/realtime"
 	"ezwa/server/internal/rtc"
@@ -21,8 +22,8 @@ type Service struct {
 	chat  *chat.Service
 }
 
-// NewService registers the room channel with its commands, chat, media room and deadlines.
-func NewService(p *platform.Platform, media *rtc.Service, chatService *chat.Service) *Service {
+// NewService registers the room channel with its commands, chat, gifts, media room and deadlines.
+func NewService(p *platform.Platform, media *rtc.Service, chatService *chat.Service, gifts *gift.Service) *Service {
 	s := &Service{Platform: p, media: media, chat: chatService}
 	p.Hub.RegisterKind(channelKind, realtime.Kind{
 		Authorize: s.authorizeJoin,
@@ -35,6 +36,7 @@ func NewService(p *platform.Platform, media *rtc.Service, chatService *chat.Serv
 		OnPresence:     s.handleMediaPresence,
 		ListWatchedIDs: s.listRoomsWithSpeakers,
 	})
+	gifts.RegisterContext(api.GiftContextTypeRoom, gift.Context{ChannelKind: channelKind, Authorize: s.authorizeGift})
 	s.registerSeatCommands()
 	s.registerRoomCommands()
 

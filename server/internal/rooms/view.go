@@ -102,6 +102,9 @@ func (s *Service) takeSnapshot(ctx context.Context, roomID uuid.UUID) (any, erro
 	if err := s.DB.QueryRow(ctx, `SELECT listener_count FROM voice_rooms WHERE id = $1`, roomID).Scan(&snapshot.ListenerCount); err != nil {
 		return nil, err
 	}
+	if snapshot.GiftCoinsByUser, err = s.sumGiftCoins(ctx, roomID); err != nil {
+		return nil, err
+	}
 	snapshot.VotedForID, err = s.findOwnVote(ctx, r.Contest)
 	return snapshot, err
 }
