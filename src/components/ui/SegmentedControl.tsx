@@ -107,9 +107,13 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
   segment: {
     flex: 1,
     flexDirection: 'row',
+    // The count moves under a label that needs the whole width.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
+    paddingVertical: 6,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.xxs,
   },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +30,8 @@ export function StackHeader({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  // Measured so that a long title shrinks instead of running under the buttons.
+  const [actionsWidth, setActionsWidth] = useState(0);
   const isOnHero = variant === 'hero';
   return (
     <View style={[styles.header, variant === 'paper' && styles.paper, { paddingTop: insets.top + 6 }]}>
@@ -67,7 +69,11 @@ export function StackHeader({
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, { minWidth: Math.max(MIN_TOUCH_TARGET, actionsWidth) }]}>
+        <View onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)} style={styles.actions}>
+          {trailing}
+        </View>
+      </View>
     </View>
   );
 }
@@ -83,7 +89,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   paper: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.divider },
   // Equal sides keep the title centred, whatever the number of trailing buttons.
   side: { flex: 1, minWidth: MIN_TOUCH_TARGET, flexDirection: 'row' },
-  trailing: { justifyContent: 'flex-end', gap: spacing.sm },
+  trailing: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flexShrink: 1 },
   subtitle: { marginTop: -spacing.xs },
 }));
