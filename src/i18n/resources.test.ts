@@ -20,7 +20,8 @@ test.each([
   ['ar', ['zero', 'one', 'two', 'few', 'many', 'other']],
   ['en', ['one', 'other']],
 ] as const)('every plural key in %s has all forms of the language', (language, forms) => {
-  const keys = listKeys(resources[language]);
+  // Keys under `errors` are the server's codes, which can end in `_other` without being plurals.
+  const keys = listKeys(resources[language]).filter((key) => !key.includes('.errors.'));
 
   const missingKeys = keys
     .filter((key) => PLURAL_SUFFIX.test(key))
