@@ -32,6 +32,15 @@ export function failNetwork(): never {
   throw new TypeError('Network request failed');
 }
 
+/** A route handler whose requests stay pending until `respond` is called. */
+export function createDeferredReply(): { handler: RouteHandler; respond: (reply: Reply) => void } {
+  let resolveReply: (reply: Reply) => void;
+  const pendingReply = new Promise<Reply>((resolve) => {
+    resolveReply = resolve;
+  });
+  return { handler: () => pendingReply, respond: (reply) => resolveReply(reply) };
+}
+
 function matchesRoute(pattern: string, route: string): boolean {
   return new RegExp(`^${pattern.replace(/\{\w+\}/g, '[^/]+')}$`).test(route);
 }

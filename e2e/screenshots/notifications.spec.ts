@@ -13,7 +13,8 @@ test('the list and its settings', async ({ server, openApp }) => {
   await capture(page, 'empty');
 
   await publishOccasion(admin, { title: 'زواج نايف بن خالد آل راشد' });
-  await member.api.request('post', '/notifications/read');
+  await page.getByRole('button', { name: 'تحديد الكل كمقروء' }).click();
+  await expect.poll(() => member.api.request('get', '/notifications/unread-count')).toEqual({ count: 0 });
   await publishNews(admin, {
     type: 'news',
     title: 'افتتاح ديوانية بني سالم بعد اكتمال ترميمها',

@@ -55,7 +55,7 @@ export default {
     reelComment: 'تعليق على مقطع',
   },
   admission: {
-    queue: 'الانضمام',
+    title: 'طلبات الانضمام',
     emptyTitle: 'ما فيه طلبات انضمام',
     emptyMessage: 'كل عضو جديد ينتظر القبول يظهر هنا',
   },

@@ -56,7 +56,7 @@ export default {
     reelComment: 'Comment on a reel',
   },
   admission: {
-    queue: 'Joining',
+    title: 'Requests to join',
     emptyTitle: 'No requests to join',
     emptyMessage: 'New members who await admission appear here',
   },

@@ -8,6 +8,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBar } from '../../components/ui/SearchBar';
 import { StackHeader } from '../../components/ui/StackHeader';
+import type { ScreenProps } from '../../navigation/types';
 import { createStyles } from '../../theme/createStyles';
 import { cleanText } from '../../utils/text';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -19,15 +20,16 @@ import type { MemberFilter } from './queries';
 const FILTERS: MemberFilter[] = ['admins', 'pending', 'banned'];
 const MAX_SEARCH_LENGTH = 200;
 
-function MemberList(): ReactElement {
+function MemberList({ initialFilter }: { initialFilter: MemberFilter | 'all' }): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const styles = useStyles();
-  const [filter, setFilter] = useState<MemberFilter | 'all'>('all');
+  const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState('');
   const members = useManagedMembers(
     filter === 'all' ? undefined : filter,
     useDebouncedValue([...cleanText(searchText)].slice(0, MAX_SEARCH_LENGTH).join('')),
   );
+  const isAdmissionQueue = filter === 'pending' && searchText === '';
 
   return (
     <Screen header={<StackHeader title={t('members.title')} />}>
@@ -48,22 +50,22 @@ function MemberList(): ReactElement {
         renderItem={(managedMember) => <ManagedMemberCard {...managedMember} />}
         empty={{
           icon: 'account-search-outline',
-          title: t('members.emptyTitle'),
-          message: t('members.emptyMessage'),
+          title: t(isAdmissionQueue ? 'admission.emptyTitle' : 'members.emptyTitle'),
+          message: t(isAdmissionQueue ? 'admission.emptyMessage' : 'members.emptyMessage'),
         }}
       />
     </Screen>
   );
 }
 
-export function MembersScreen(): ReactElement {
+export function MembersScreen({ route }: ScreenProps<'AdminMembers'>): ReactElement {
   return (
     <AdminGate>
-      <MemberList />
+      <MemberList initialFilter={FILTERS.find((filter) => filter === route.params?.filter) ?? 'all'} />
     </AdminGate>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -1,18 +1,12 @@
 import { i18n } from '../../i18n/i18n';
 import type { AdminQueue, AdminTool } from '../admin/sections';
-import { AdmissionQueue } from './AdmissionQueue';
 import { ReportQueue } from './ReportQueue';
 
-export const MODERATION_QUEUES: AdminQueue[] = [
-  { name: 'reports', getLabel: () => i18n.t('reports.queue', { ns: 'moderation' }), Queue: ReportQueue },
-  {
-    name: 'members',
-    getLabel: () => i18n.t('admission.queue', { ns: 'moderation' }),
-    Queue: AdmissionQueue,
-    // Only a tribe in `approval` mode ever has a member to admit.
-    isHiddenWhenEmpty: true,
-  },
-];
+export const REPORT_QUEUE: AdminQueue = {
+  name: 'reports',
+  getLabel: () => i18n.t('reports.queue', { ns: 'moderation' }),
+  Queue: ReportQueue,
+};
 
 const TOOLS = [
   { section: 'members', icon: 'account-group-outline', tint: 'green', screen: 'AdminMembers' },

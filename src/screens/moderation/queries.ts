@@ -44,7 +44,7 @@ export function useResolveReport(id: string): Mutation<void, 'uphold' | 'dismiss
 
 export function useManagedMembers(
   filter: MemberFilter | undefined,
-  searchText = '',
+  searchText: string,
 ): CursorList<ManagedMember> {
   useChannelInvalidation(`user:${useCurrentUser().id}`, { 'queues.changed': ['/admin/members'] });
   return useCursorList(

@@ -2,11 +2,12 @@ import type { FeatureRoutes } from '../../navigation/types';
 import { AuditLogScreen } from './AuditLogScreen';
 import { BlockedWordsScreen } from './BlockedWordsScreen';
 import { MembersScreen } from './MembersScreen';
+import type { MemberFilter } from './queries';
 import { TribeSettingsScreen } from './TribeSettingsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    AdminMembers: undefined;
+    AdminMembers: { filter?: MemberFilter } | undefined;
     BlockedWords: undefined;
     AuditLog: undefined;
     TribeSettings: undefined;

@@ -27,9 +27,9 @@ export function ProfileCard(): ReactElement {
       onPress={() => openTarget({ targetType: 'user', targetId: user.id })}
       style={styles.card}
     >
-      <Avatar member={user} size={64} tint="green" />
+      <Avatar member={user} size={64} tint="green" style={styles.avatar} />
       <View style={styles.texts}>
-        <MemberName member={user} variant="subtitle" color="onHero" />
+        <MemberName member={user} variant="subtitle" color="onHero" numberOfLines={2} />
         <View style={styles.details}>
           {!!subtitle && (
             <Text variant="bodySmall" color="onHeroSecondary" numberOfLines={1} style={styles.subtitle}>
@@ -44,8 +44,9 @@ export function ProfileCard(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  avatar: { borderWidth: 2, borderColor: colors.onHeroSecondary },
   texts: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   subtitle: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_IMAGE } from '../../../dev/fakes/fakeFiles';
-import { createPage, createProblem, failNetwork } from '../../../dev/testing/fakeServer';
+import { createDeferredReply, createPage, createProblem, failNetwork } from '../../../dev/testing/fakeServer';
 import { renderAppHook } from '../../../dev/testing/renderScreen';
 import { useChannelInvalidation } from '../realtime/useChannel';
 import { useApi } from './ApiProvider';
@@ -27,18 +27,31 @@ describe('useCursorList', () => {
     await waitFor(() => expect(result.current.data).toEqual([{ id: '1' }, { id: '2' }]));
   });
 
+  function useLiveNews() {
+    useChannelInvalidation('feed', { 'news.changed': ['/news'] });
+    return useCursorList('/news').data;
+  }
+
   test('refetches on an event of its channel', async () => {
-    const { result, server } = await renderAppHook(
-      () => {
-        useChannelInvalidation('feed', { 'news.changed': ['/news'] });
-        return useCursorList('/news').data;
-      },
-      { routes: { 'GET /news': createPage([]) } },
-    );
+    const { result, server } = await renderAppHook(useLiveNews, { routes: { 'GET /news': createPage([]) } });
     await waitFor(() => expect(result.current).toEqual([]));
 
     server.setRoutes({ 'GET /news': createPage([{ id: '1' }]) });
     await act(() => server.realtime.publish('feed', 'news.changed', { id: '1' }));
+
+    await waitFor(() => expect(result.current).toEqual([{ id: '1' }]));
+  });
+
+  test('refetches when the event arrives during the first load', async () => {
+    const firstResponse = createDeferredReply();
+    const { result, server } = await renderAppHook(useLiveNews, {
+      routes: { 'GET /news': firstResponse.handler },
+    });
+    await waitFor(() => expect(server.getRequests('GET /news')).toHaveLength(1));
+
+    server.setRoutes({ 'GET /news': createPage([{ id: '1' }]) });
+    await act(() => server.realtime.publish('feed', 'news.changed', { id: '1' }));
+    await act(() => firstResponse.respond(createPage([])));
 
     await waitFor(() => expect(result.current).toEqual([{ id: '1' }]));
   });
@@ -78,7 +91,7 @@ describe('useCreateMutation', () => {
 });
 
 describe('useOptimisticMutation', () => {
-  async function deleteFirstWord(reply: () => Promise<Response>) {
+  async function deleteFirstWord(reply: object) {
     const { result } = await renderAppHook(
       () => {
         const api = useApi();
@@ -98,15 +111,15 @@ describe('useOptimisticMutation', () => {
   }
 
   test('shows the change before the server answers', async () => {
-    let respond = (_response: Response) => {};
-    const result = await deleteFirstWord(() => new Promise((resolve) => (respond = resolve)));
+    const { handler, respond } = createDeferredReply();
+    const result = await deleteFirstWord(handler);
 
     await waitFor(() => expect(result.current.data).toEqual([{ id: '2' }]));
-    await act(() => respond(new Response(null, { status: 204 })));
+    await act(() => respond(null));
   });
 
   test('rolls the change back when the server refuses', async () => {
-    const result = await deleteFirstWord(async () => createProblem(403, 'forbidden'));
+    const result = await deleteFirstWord(createProblem(403, 'forbidden'));
 
     await waitFor(() => expect(result.current).toMatchObject({ isError: true, data: WORDS }));
   });

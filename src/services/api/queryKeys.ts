@@ -19,12 +19,20 @@ export function resolveQueryKey(selector: QuerySelector): QueryKey {
   return typeof selector === 'string' ? getQueryKey(selector) : selector;
 }
 
+async function invalidateKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const hasFirstLoad =
+    queryClient.isFetching({ queryKey, predicate: ({ state }) => state.data === undefined }) > 0;
+  await queryClient.invalidateQueries({ queryKey });
+  // React Query does not restart a first load, whose response can predate the change.
+  if (hasFirstLoad) {
+    await queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 /** Marks the selected queries stale, and resolves when the visible ones have been refetched. */
 export async function invalidateQueries(
   queryClient: QueryClient,
   selectors: readonly QuerySelector[],
 ): Promise<void> {
-  await Promise.all(
-    selectors.map((selector) => queryClient.invalidateQueries({ queryKey: resolveQueryKey(selector) })),
-  );
+  await Promise.all(selectors.map((selector) => invalidateKey(queryClient, resolveQueryKey(selector))));
 }

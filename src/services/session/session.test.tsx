@@ -4,7 +4,7 @@ import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
 import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
 import { createFakeKeychain, createFakeStorage } from '../../../dev/fakes/fakeStorage';
 import { createUser } from '../../../dev/testing/accounts';
-import { createProblem } from '../../../dev/testing/fakeServer';
+import { createDeferredReply, createProblem } from '../../../dev/testing/fakeServer';
 import { renderAppHook, renderScreen } from '../../../dev/testing/renderScreen';
 import { Text } from '../../components/ui/Text';
 import { useSessionStore } from '../../store/session';
@@ -53,9 +53,9 @@ test('F22: signing out erases the stored account data', async () => {
 });
 
 test("F22: the first member's late response does not reach the second member", async () => {
-  const { promise: lateResponse, resolve: respond } = createDeferredResponse();
+  const { handler, respond } = createDeferredReply();
   const { adapters, server } = await renderScreen(<Count />, {
-    routes: { [COUNT_ROUTE]: () => lateResponse },
+    routes: { [COUNT_ROUTE]: handler },
   });
   await waitFor(() => expect(server.getRequests(COUNT_ROUTE)).toHaveLength(1));
   server.setRoutes({ [COUNT_ROUTE]: { count: 5 }, 'GET /me': SECOND_SESSION.user });
@@ -103,9 +103,3 @@ test('a token left in the keychain by an earlier install is not a session', asyn
 
   expect(useSessionStore.getState()).toEqual({ isRestored: true, session: null });
 });
-
-function createDeferredResponse() {
-  let resolve = (_body: object) => {};
-  const promise = new Promise<object>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
