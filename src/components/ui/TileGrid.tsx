@@ -21,7 +21,7 @@ export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
       {tiles.map(({ label, icon, tint, onPress }) => (
         <Card key={label} onPress={onPress} accessibilityLabel={label} style={styles.tile}>
           <IconDisc icon={icon} tint={tint} />
-          <Text variant="bodySmall" weight="bold" align="center">
+          <Text variant="bodySmall" weight="bold" align="center" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Card>

@@ -11,6 +11,7 @@ import { Text } from '../../components/ui/Text';
 import type { Tile } from '../../components/ui/TileGrid';
 import type { ScreenProps } from '../../navigation/types';
 import { createStyles } from '../../theme/createStyles';
+import { AdmissionNotice } from '../moderation/AdmissionNotice';
 import { AdminGate } from './AdminGate';
 import { sumQueueCounts, useQueueCounts } from './queries';
 import { ADMIN_QUEUES } from './sections';
@@ -20,9 +21,6 @@ export function AdminScreen({ route, navigation }: ScreenProps<'Admin'>): ReactE
   const styles = useStyles();
   const counts = useQueueCounts();
   const selectedQueue = ADMIN_QUEUES.find(({ name }) => name === route.params?.queue) ?? ADMIN_QUEUES[0];
-  const visibleQueues = ADMIN_QUEUES.filter(
-    (queue) => !queue.isHiddenWhenEmpty || counts[queue.name] || queue === selectedQueue,
-  );
 
   return (
     <AdminGate>
@@ -56,8 +54,9 @@ export function AdminScreen({ route, navigation }: ScreenProps<'Admin'>): ReactE
               onPress={() => navigation.navigate('NewsCreate', { type: 'condolence' })}
             />
           </View>
+          <AdmissionNotice count={counts.members} />
           <SegmentedControl
-            options={visibleQueues.map(({ name, getLabel }) => ({
+            options={ADMIN_QUEUES.map(({ name, getLabel }) => ({
               value: name,
               label: getLabel(),
               count: counts[name],

@@ -3,7 +3,7 @@ import type { IconName } from '../../components/ui/Icon';
 import { i18n } from '../../i18n/i18n';
 import type { ScreenName, ScreenParams } from '../../navigation/types';
 import type { TintName } from '../../theme/colors';
-import { MODERATION_QUEUES, MODERATION_TOOLS } from '../moderation/adminSections';
+import { MODERATION_TOOLS, REPORT_QUEUE } from '../moderation/adminSections';
 import { OccasionQueue } from '../occasions/review/OccasionQueue';
 import { TreeQueue } from '../tree/requests/TreeQueue';
 import { WALLET_TOOLS } from '../wallet/admin/adminTools';
@@ -13,7 +13,6 @@ export interface AdminQueue {
   name: string;
   getLabel: () => string;
   Queue: ComponentType;
-  isHiddenWhenEmpty?: boolean;
 }
 
 export interface AdminTool {
@@ -32,7 +31,7 @@ type ScreenWithoutParams = {
 export const ADMIN_QUEUES: readonly AdminQueue[] = [
   { name: 'occasions', getLabel: () => i18n.t('title', { ns: 'occasions' }), Queue: OccasionQueue },
   { name: 'tree', getLabel: () => i18n.t('review.queue', { ns: 'tree' }), Queue: TreeQueue },
-  ...MODERATION_QUEUES,
+  REPORT_QUEUE,
 ];
 
 /** The rows of the admin tools screen, in order. */
