@@ -5243,6 +5243,7 @@ components:
         - requests
         - messages
         - listenerCount
+        - giftCoinsByUser
         - serverTime
       properties:
         details:
@@ -5261,6 +5262,11 @@ components:
             $ref: "#/components/schemas/ChatMessage"
         listenerCount:
           type: integer
+        giftCoinsByUser:
+          type: object
+          description: The coins that each member was given in this room, by user id.
+          additionalProperties:
+            type: integer
         votedForId:
           type: string
           format: uuid
