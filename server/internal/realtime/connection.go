@@ -29,6 +29,7 @@ var heartbeatFrame = []byte(`{"type":"heartbeat"}`)
 type connection struct {
 	hub       *Hub
 	socket    *websocket.Conn
+	transport *batchedConn
 	id        uuid.UUID
 	userID    uuid.UUID
 	sessionID uuid.UUID
@@ -121,19 +122,17 @@ func (c *connection) writeFrames() {
 }
 
 func (c *connection) writeBatch(batch [][]byte) error {
-	if err := c.socket.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
-		return err
-	}
+	c.transport.startBatch()
 	for _, frame := range batch {
 		messageType := websocket.TextMessage
 		if frame == nil {
 			messageType = websocket.PingMessage
 		}
 		if err := c.socket.WriteMessage(messageType, frame); err != nil {
-			return err
+			return errors.Join(err, c.transport.flush())
 		}
 	}
-	return nil
+	return c.transport.flush()
 }
 
 // close stops delivery at once, and ends the socket in the background.

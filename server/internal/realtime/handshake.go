@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"sync"
@@ -11,7 +12,6 @@ import (
 
 	"ezwa/server/internal/apperror"
 	"ezwa/server/internal/database"
-	"ezwa/server/internal/session"
 )
 
 const (
@@ -41,13 +41,16 @@ func (h *Hub) ServeSocket(w http.ResponseWriter, r *http.Request) error {
 	if !websocket.IsWebSocketUpgrade(r) {
 		return apperror.BadRequest("GET /ws needs a WebSocket handshake")
 	}
-	socket, err := upgrader.Upgrade(w, r, nil)
+	transport := &batchedConn{}
+	socket, err := upgrader.Upgrade(batchingHijacker{ResponseWriter: w, conn: transport}, r, nil)
 	if err != nil {
 		// Upgrade has already answered.
 		h.logger.DebugContext(r.Context(), "WebSocket handshake failed", "error", err)
 		return nil
 	}
-	h.openConnection(r, socket, viewer)
+	h.openConnection(r.Context(), &connection{
+		hub: h, socket: socket, transport: transport, id: uuid.New(), userID: viewer.UserID, sessionID: viewer.SessionID,
+	})
 	return nil
 }
 
@@ -60,14 +63,13 @@ func findToken(r *http.Request) string {
 	return ""
 }
 
-func (h *Hub) openConnection(r *http.Request, socket *websocket.Conn, viewer session.Viewer) {
-	opened := &connection{hub: h, socket: socket, id: uuid.New(), userID: viewer.UserID, sessionID: viewer.SessionID}
+func (h *Hub) openConnection(ctx context.Context, opened *connection) {
 	h.openSockets.Add(1)
 	// The blocks are read after the connection is listed, so that none made meanwhile is missed.
-	h.connections.add(viewer.UserID, opened)
-	hiddenIDs, err := database.QueryRows(r.Context(), h.db, pgx.RowTo[uuid.UUID], `
+	h.connections.add(opened.userID, opened)
+	hiddenIDs, err := database.QueryRows(ctx, h.db, pgx.RowTo[uuid.UUID], `
 		SELECT blocked_id FROM blocks WHERE blocker_id = $1
-		UNION SELECT blocker_id FROM blocks WHERE blocked_id = $1`, viewer.UserID)
+		UNION SELECT blocker_id FROM blocks WHERE blocked_id = $1`, opened.userID)
 	if err != nil || h.isStopping.Load() {
 		opened.close(websocket.CloseTryAgainLater)
 	}
