@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/multitracer"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -38,13 +39,16 @@ type Tx struct {
 	afterCommit []func(ctx context.Context)
 }
 
-// Open connects a pool of at most maxConnections to databaseURL.
-func Open(ctx context.Context, databaseURL string, maxConnections int32) (*DB, error) {
+// Open connects a pool of at most maxConnections to databaseURL. Each tracer sees every query.
+func Open(ctx context.Context, databaseURL string, maxConnections int32, tracers ...pgx.QueryTracer) (*DB, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.MaxConns = maxConnections
+	if len(tracers) > 0 {
+		config.ConnConfig.Tracer = multitracer.New(tracers...)
+	}
 	// Compiling a plan takes longer than any of this server's queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {

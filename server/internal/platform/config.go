@@ -5,6 +5,8 @@ import (
 	"time"
 	_ "time/tzdata" // TIME_ZONE must resolve on a machine that has no zone database.
 
+	"github.com/jackc/pgx/v5"
+
 	"ezwa/server/api"
 )
 
@@ -21,6 +23,8 @@ type Config struct {
 	MembershipMode      api.TribeMembershipMode `env:"MEMBERSHIP_MODE,notEmpty"`
 	TimeZone            string                  `env:"TIME_ZONE" envDefault:"Asia/Riyadh"`
 	TrustedProxyCount   int                     `env:"TRUSTED_PROXY_COUNT" envDefault:"0"`
+	// QueryTracers see every SQL query.
+	QueryTracers []pgx.QueryTracer `env:"-"`
 }
 
 func (c Config) validate() error {

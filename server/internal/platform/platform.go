@@ -128,7 +128,7 @@ func (p *Platform) openStores(ctx context.Context) error {
 	if p.Files, err = storage.Open(ctx, p.Config.StorageURL, p.Clock, p.Secret); err != nil {
 		return err
 	}
-	if p.DB, err = database.Open(ctx, p.Config.DatabaseURL, p.Config.DatabaseConnections); err != nil {
+	if p.DB, err = database.Open(ctx, p.Config.DatabaseURL, p.Config.DatabaseConnections, p.Config.QueryTracers...); err != nil {
 		return errors.Join(err, p.Files.Close())
 	}
 	p.Redis = redis.NewClient(redisOptions)
