@@ -2408,7 +2408,7 @@ components:
         - invalid_receipt
         - unknown_product
         - purchase_pending
-        - purchase_owned_by_other
+        - purchase_owner_mismatch
         - sandbox_purchase
         - store_unavailable
         - topic_kind_mismatch

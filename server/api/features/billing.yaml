@@ -42,7 +42,7 @@ paths:
 components:
   schemas:
     ErrorCode:
-      enum: [invalid_receipt, unknown_product, purchase_pending, purchase_owned_by_other, sandbox_purchase, store_unavailable]
+      enum: [invalid_receipt, unknown_product, purchase_pending, purchase_owner_mismatch, sandbox_purchase, store_unavailable]
     ServerEvents:
       properties:
         wallet.changed: { $ref: '#/components/schemas/ResourceReference' }

@@ -31,6 +31,7 @@ var steps = []func(ctx context.Context, tribe *Tribe) error{
 	loadOccasions,
 	loadRooms,
 	loadReels,
+	loadWallets,
 	loadTopics,
 	loadTables,
 }

@@ -17,7 +17,8 @@ import (
 const maxGrantedCoins = 1_000_000_000_000
 
 func (s *Server) createFakeStores() billing.Stores {
-	return billing.Stores{Verifiers: map[api.BillingStore]receipt.Verifier{api.BillingStoreApple: &fake.Store{Clock: s.Clock}}}
+	store := &fake.Store{Clock: s.Clock}
+	return billing.Stores{Verifiers: map[api.BillingStore]receipt.Verifier{api.BillingStoreApple: store, api.BillingStoreGoogle: store}}
 }
 
 // grantCoins records a top-up that no store sold.

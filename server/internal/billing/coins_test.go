@@ -61,7 +61,7 @@ func TestPurchaseThatNamesNobodyGoesToFirstClaimant(t *testing.T) {
 	store.notifyServer(t, "ONE_TIME_CHARGE", transaction)
 
 	require.Equal(t, 100, redeemTransaction(t, store.buyer, transaction).Wallet.Coins)
-	require.Equal(t, api.ErrorCodePurchaseOwnedByOther, postTransaction(t, store.CreateMember(t), transaction).ErrorCode)
+	require.Equal(t, api.ErrorCodePurchaseOwnerMismatch, postTransaction(t, store.CreateMember(t), transaction).ErrorCode)
 }
 
 func TestPurchasePostedByAnotherMemberCreditsItsBuyer(t *testing.T) {
@@ -71,7 +71,7 @@ func TestPurchasePostedByAnotherMemberCreditsItsBuyer(t *testing.T) {
 
 	response := postTransaction(t, other, store.signPurchase(t))
 
-	require.Equal(t, api.ErrorCodePurchaseOwnedByOther, response.ErrorCode)
+	require.Equal(t, api.ErrorCodePurchaseOwnerMismatch, response.ErrorCode)
 	require.Equal(t, []int{100, 0}, []int{store.buyer.GetWallet(t).Coins, other.GetWallet(t).Coins})
 }
 
@@ -82,7 +82,7 @@ func TestDeletedAccountsCoinsCannotBeClaimedAgain(t *testing.T) {
 	redeemTransaction(t, store.buyer, transaction)
 	store.buyer.RequireSuccess(t, http.MethodDelete, "/me", nil)
 
-	require.Equal(t, api.ErrorCodePurchaseOwnedByOther, postTransaction(t, store.CreateMember(t), transaction).ErrorCode)
+	require.Equal(t, api.ErrorCodePurchaseOwnerMismatch, postTransaction(t, store.CreateMember(t), transaction).ErrorCode)
 }
 
 func TestRefusedReceiptChangesNothing(t *testing.T) {

@@ -81,7 +81,7 @@ func TestF17RestoreByAnotherMemberIsRefused(t *testing.T) {
 
 	response := postTransaction(t, other, transaction)
 
-	require.Equal(t, api.ErrorCodePurchaseOwnedByOther, response.ErrorCode)
+	require.Equal(t, api.ErrorCodePurchaseOwnerMismatch, response.ErrorCode)
 	require.False(t, getUser(t, other).IsPlus)
 	require.True(t, getUser(t, store.buyer).IsPlus)
 }

@@ -60,7 +60,7 @@ func (s *Service) RedeemPurchase(ctx context.Context, request api.RedeemPurchase
 		return nil, err
 	}
 	if recorded.ownerID != viewerID {
-		return nil, apperror.Conflict(api.ErrorCodePurchaseOwnedByOther, "the purchase belongs to another member")
+		return nil, apperror.Conflict(api.ErrorCodePurchaseOwnerMismatch, "the purchase belongs to another member")
 	}
 	result := api.RedeemPurchase200JSONResponse{ID: recorded.id, ProductID: transaction.ProductID, Coins: recorded.dueCoins}
 	if err := s.DB.QueryRow(ctx, `SELECT plus_expires_at FROM users WHERE id = $1`, viewerID).Scan(&result.PlusExpiresAt); err != nil {

@@ -33,8 +33,8 @@ export default {
     title: 'History',
     topUp: 'Top-up',
     refund: 'Store refund',
-    own: { sent: 'You sent {{gift}} to {{member}}', received: '{{member}} sent you {{gift}}' },
-    other: { sent: 'Sent {{gift}} to {{member}}', received: 'Received {{gift}} from {{member}}' },
+    own: { sent: 'You sent {{gift}} to', received: 'You got {{gift}} from' },
+    other: { sent: 'Sent {{gift}} to', received: 'Received {{gift}} from' },
     unknownMember: 'a member',
     quantity: 'Quantity {{quantity, number}}',
     debtAdded: '{{coins}} outstanding',
@@ -161,7 +161,7 @@ export default {
     invalid_receipt: 'We could not verify the store’s receipt. If you were charged, contact the admins.',
     unknown_product: 'This product is no longer sold. If you were charged, contact the admins.',
     purchase_pending: 'The purchase is waiting for the store’s confirmation.',
-    purchase_owned_by_other:
+    purchase_owner_mismatch:
       'This purchase belongs to another Ezwa account. Sign in to that account to use it.',
     sandbox_purchase: 'Test purchases do not count for this account.',
     store_unavailable:

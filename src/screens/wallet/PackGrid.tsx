@@ -16,6 +16,7 @@ import type { PackOffer } from './purchase/useOffers';
 import type { PurchaseFlow } from './purchase/usePurchaseFlow';
 
 const SUGGESTED_PACK_INDEX = 1;
+const MAX_TILE_FONT_SCALE = 1.3;
 
 export function PackGrid({ packs, flow }: { packs: readonly PackOffer[]; flow: PurchaseFlow }): ReactElement {
   const { t } = useTranslation(['wallet', 'gifts']);
@@ -40,9 +41,9 @@ export function PackGrid({ packs, flow }: { packs: readonly PackOffer[]; flow: P
           >
             <Card style={[styles.card, isSuggested && styles.suggestedCard]}>
               <CoinStacks level={index} width={78} />
-              <Text variant="subtitle" align="center">
+              <Text variant="subtitle" align="center" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
                 {formatNumber(coins)}{' '}
-                <Text variant="caption" color="textTertiary">
+                <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
                   {t('coinUnit')}
                 </Text>
               </Text>
@@ -50,7 +51,13 @@ export function PackGrid({ packs, flow }: { packs: readonly PackOffer[]; flow: P
                 {isBuying ? (
                   <ActivityIndicator color={colors[priceColor]} />
                 ) : (
-                  <Text variant="bodySmall" weight="bold" color={priceColor} align="center">
+                  <Text
+                    variant="bodySmall"
+                    weight="bold"
+                    color={priceColor}
+                    align="center"
+                    maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+                  >
                     {localizedPrice}
                   </Text>
                 )}
@@ -59,7 +66,12 @@ export function PackGrid({ packs, flow }: { packs: readonly PackOffer[]; flow: P
             {isSuggested && (
               <View style={styles.ribbon}>
                 <Gradient name="gold" style={StyleSheet.absoluteFill} />
-                <Text variant="caption" weight="bold" color="onGold" maxFontSizeMultiplier={1.2}>
+                <Text
+                  variant="caption"
+                  weight="bold"
+                  color="onGold"
+                  maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+                >
                   {t('suggestedPack')}
                 </Text>
               </View>

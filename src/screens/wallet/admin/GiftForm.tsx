@@ -121,13 +121,6 @@ export function GiftForm({ gift, onSaved }: { gift: Gift | undefined; onSaved: (
         characterLimit={MAX_NAME_LENGTH}
         direction="ltr"
       />
-      <Field label={t('admin.form.tier')} hint={t(`admin.form.tierHints.${tierField.value}`)}>
-        <SegmentedControl
-          options={GIFT_TIERS.map((value) => ({ value, label: t(`gifts:tiers.${value}`) }))}
-          value={tierField.value}
-          onChange={tierField.onChange}
-        />
-      </Field>
       <FormInput
         control={control}
         name="price"
@@ -135,6 +128,13 @@ export function GiftForm({ gift, onSaved }: { gift: Gift | undefined; onSaved: (
         hint={gift && t('admin.form.priceHint')}
         keyboardType="number-pad"
       />
+      <Field label={t('admin.form.tier')} hint={t(`admin.form.tierHints.${tierField.value}`)}>
+        <SegmentedControl
+          options={GIFT_TIERS.map((value) => ({ value, label: t(`gifts:tiers.${value}`) }))}
+          value={tierField.value}
+          onChange={tierField.onChange}
+        />
+      </Field>
       {gift && (
         <Button
           label={t(gift.isRetired ? 'admin.retire.undo' : 'admin.retire.action')}

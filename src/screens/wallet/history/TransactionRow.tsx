@@ -7,6 +7,7 @@ import { GiftDisc } from '../../../components/gifts/GiftIcon';
 import { DirectionView } from '../../../components/ui/DirectionView';
 import { Icon } from '../../../components/ui/Icon';
 import { IconDisc } from '../../../components/ui/IconDisc';
+import { MemberName } from '../../../components/ui/MemberName';
 import { Text } from '../../../components/ui/Text';
 import { createStyles } from '../../../theme/createStyles';
 import { formatNumber } from '../../../utils/numbers';
@@ -41,9 +42,17 @@ export function TransactionRow({
         />
       )}
       <View style={styles.texts}>
-        <Text variant="bodySmall" weight="bold" numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="bodySmall" weight="bold">
+            {title}
+          </Text>
+          {giftSend && (
+            <MemberName
+              member={giftSend.otherMember ?? { displayName: t('history.unknownMember'), isPlus: false }}
+              weight="medium"
+            />
+          )}
+        </View>
         <Text variant="caption" color="textTertiary">
           {details}
         </Text>
@@ -73,5 +82,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

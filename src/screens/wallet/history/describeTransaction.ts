@@ -5,6 +5,7 @@ import { joinDetails } from '../../../utils/text';
 import type { Transaction } from '../queries';
 
 export interface TransactionText {
+  /** For a gift, the other member's name follows it. */
   title: string;
   details: string;
 }
@@ -30,13 +31,10 @@ export function describeTransaction(
       details: joinDetails([time, store && t(`history.stores.${store}`), debt]),
     };
   }
-  const { gift, quantity, coins, contextType, otherMember } = giftSend;
+  const { gift, quantity, coins, contextType } = giftSend;
   const isReceived = kind === 'gift_in';
   return {
-    title: t(`history.${perspective}.${isReceived ? 'received' : 'sent'}`, {
-      gift: getGiftName(gift),
-      member: otherMember?.displayName ?? t('history.unknownMember'),
-    }),
+    title: t(`history.${perspective}.${isReceived ? 'received' : 'sent'}`, { gift: getGiftName(gift) }),
     details: joinDetails([
       time,
       t(`history.contexts.${contextType}`),

@@ -14,11 +14,13 @@ import type { TintName } from '../../../theme/colors';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/theme';
 import { CoinStacks } from '../CoinStacks';
+import { PlusEmblem } from '../plus/PlusEmblem';
 import type { PurchaseFlow, PurchaseOutcome } from './usePurchaseFlow';
 
-const APPEARANCES: Record<PurchaseOutcome['status'], { icon: IconName; tint: TintName }> = {
-  toppedUp: { icon: 'check', tint: 'gold' },
-  subscribed: { icon: 'check-decagram', tint: 'gold' },
+const APPEARANCES: Record<
+  Exclude<PurchaseOutcome['status'], 'toppedUp' | 'subscribed'>,
+  { icon: IconName; tint: TintName }
+> = {
   cancelled: { icon: 'cart-remove', tint: 'slate' },
   pending: { icon: 'timer-sand', tint: 'blue' },
   refused: { icon: 'credit-card-off-outline', tint: 'clay' },
@@ -41,6 +43,17 @@ function describeOutcome(outcome: PurchaseOutcome): string {
   return `${message}\n${i18n.t('purchase.toppedUp.balance', { ns: 'wallet', coins: formatCoins(wallet.coins) })}`;
 }
 
+function OutcomeArt({ status }: Pick<PurchaseOutcome, 'status'>): ReactElement {
+  switch (status) {
+    case 'toppedUp':
+      return <CoinStacks level={4} width={150} />;
+    case 'subscribed':
+      return <PlusEmblem size={88} />;
+    default:
+      return <IconDisc {...APPEARANCES[status]} size={88} />;
+  }
+}
+
 /** Says how a purchase or a restore ended. */
 export function PurchaseOutcomeSheet({ flow }: { flow: PurchaseFlow }): ReactElement | null {
   const { t } = useTranslation(['wallet', 'common']);
@@ -50,8 +63,7 @@ export function PurchaseOutcomeSheet({ flow }: { flow: PurchaseFlow }): ReactEle
   if (!outcome) {
     return null;
   }
-  const appearance = APPEARANCES[outcome.status];
-  const isSuccess = appearance.tint === 'gold';
+  const isSuccess = 'purchase' in outcome;
   const footer =
     outcome.status === 'unconfirmed' ? (
       <>
@@ -73,11 +85,7 @@ export function PurchaseOutcomeSheet({ flow }: { flow: PurchaseFlow }): ReactEle
     <Sheet isVisible={flow.isOutcomeVisible} onClose={dismissOutcome} footer={footer}>
       <View style={styles.content}>
         {isSuccess && <SaduSides size={170} top={0} color={colors.goldAccent} opacity={0.16} />}
-        {outcome.status === 'toppedUp' ? (
-          <CoinStacks level={4} width={150} />
-        ) : (
-          <IconDisc {...appearance} size={88} />
-        )}
+        <OutcomeArt status={outcome.status} />
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {t(`purchase.${outcome.status}.title`)}
         </Text>

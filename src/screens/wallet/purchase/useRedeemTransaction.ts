@@ -34,7 +34,7 @@ export function useRedeemTransaction(): (transaction: StoreTransaction) => Promi
       return purchase;
     } catch (error) {
       // The server has delivered it to its owner.
-      if (hasErrorCode(error, 'purchase_owned_by_other')) {
+      if (hasErrorCode(error, 'purchase_owner_mismatch')) {
         await finishTransaction();
       }
       throw error;
