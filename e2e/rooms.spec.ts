@@ -1,26 +1,31 @@
 import type { Page } from '@playwright/test';
 
 import { openLink, setOffline } from './support/app';
-import type { AppOptions } from './support/app';
 import type { DevServer, Member } from './support/DevServer';
 import { expect, test } from './support/fixtures';
-import { measureReceivedAudioEnergy, recordPeerConnections, setMediaServerRunning } from './support/mediaServer';
+import {
+  measureReceivedAudioEnergy,
+  recordPeerConnections,
+  setMediaServerRunning,
+  simulateSpeech,
+} from './support/mediaServer';
 import { chooseFromSheet, createRoom, getButton, getSeat, joinWithoutApp } from './support/rooms';
 
 const GUEST_NAME = 'تركي بن مناحي';
 const AUDIBLE_ENERGY = 0.001;
 const RECOVERY = { timeout: 60_000 };
 
-type OpenApp = (member: Member, options?: AppOptions) => Promise<Page>;
+type OpenApp = (member: Member) => Promise<Page>;
 
 /** Opens a room on its owner's phone and on a guest's. */
-async function openRoom(server: DevServer, openApp: OpenApp, guestOptions: AppOptions = {}) {
+async function openRoom(server: DevServer, openApp: OpenApp) {
   const owner = await server.createMember();
   const guest = await server.createMember({ displayName: GUEST_NAME, coins: 500 });
   const room = await createRoom(owner);
-  const [ownerPage, guestPage] = [await openApp(owner), await openApp(guest, guestOptions)];
+  const [ownerPage, guestPage] = [await openApp(owner), await openApp(guest)];
   for (const page of [ownerPage, guestPage]) {
     await recordPeerConnections(page);
+    await simulateSpeech(page);
     await openLink(page, `rooms/${room.id}`);
     await expect(getSeat(page, 2)).toBeVisible();
   }
@@ -41,7 +46,10 @@ test.describe('with the media server', () => {
   test.use({ freshServer: { hasLiveKit: true } });
   test.beforeEach(({ server }) => setMediaServerRunning(server, true));
 
-  test('acceptance 6: an accepted requester speaks from a seat until the owner mutes them', async ({ server, openApp }) => {
+  test('acceptance 6: an accepted requester speaks from a seat until the owner mutes them', async ({
+    server,
+    openApp,
+  }) => {
     const { ownerPage, guestPage } = await openRoom(server, openApp);
 
     await seatGuest(ownerPage, guestPage);
@@ -79,7 +87,10 @@ test.describe('with the media server', () => {
     expect(await guestPage.evaluate(() => globalThis.ezwaDevice.callAudio.session)).toBeNull();
   });
 
-  test('a room keeps its seats through a media outage and recovers by itself', async ({ server, openApp }) => {
+  test('a room keeps its seats through a media outage and recovers by itself', async ({
+    server,
+    openApp,
+  }) => {
     const { guestPage } = await openRoom(server, openApp);
     await expectAudio(guestPage).toBeGreaterThan(AUDIBLE_ENERGY);
 
@@ -112,7 +123,10 @@ test('a private room is created, shared and entered through its link', async ({ 
   await expect(getSeat(guestPage, 1, 'فيصل')).toBeVisible();
 });
 
-test('chat pauses while disconnected, and the missed message arrives afterwards', async ({ server, openApp }) => {
+test('chat pauses while disconnected, and the missed message arrives afterwards', async ({
+  server,
+  openApp,
+}) => {
   const { ownerPage, guestPage } = await openRoom(server, openApp);
 
   await setOffline(guestPage, true);
@@ -138,7 +152,10 @@ test('a kicked member is told why and returns to the list', async ({ server, ope
   await expect(getButton(guestPage, /^ارجع إلى/)).toHaveCount(0);
 });
 
-test('the minimised bar returns to the room, and leaving from the room closes its screen', async ({ server, openApp }) => {
+test('the minimised bar returns to the room, and leaving from the room closes its screen', async ({
+  server,
+  openApp,
+}) => {
   const { guestPage } = await openRoom(server, openApp);
 
   await getButton(guestPage, 'صغّر المجلس').click();
@@ -149,9 +166,48 @@ test('the minimised bar returns to the room, and leaving from the room closes it
   await expect(getButton(guestPage, /^ارجع إلى/)).toHaveCount(0);
 });
 
+test("a gift from a member card adds to the speaker's total for everyone", async ({ server, openApp }) => {
+  const { ownerPage, guestPage } = await openRoom(server, openApp);
+
+  await chooseFromSheet(guestPage, getSeat(guestPage, 1, 'فيصل'), 'هدية');
+  await guestPage
+    .getByRole('dialog')
+    .getByRole('button', { name: /^أرسل / })
+    .click();
+
+  await expect(getButton(ownerPage, new RegExp(`^${GUEST_NAME}: أهدى`))).toBeVisible();
+  await expect(ownerPage.getByLabel(/^هدايا بقيمة/)).toBeVisible();
+});
+
+test('blocking a member from their message removes it from the chat', async ({
+  server,
+  openApp,
+  page: host,
+}) => {
+  const { room, guestPage } = await openRoom(server, openApp);
+  const author = await joinWithoutApp(
+    host,
+    server,
+    await server.createMember({ displayName: 'مزعج' }),
+    room.id,
+  );
+  await author.sendCommand('chat.send', { text: 'إعلان' });
+
+  await getButton(guestPage, 'مزعج: إعلان').click();
+  await getButton(guestPage, 'حظر العضو').click();
+  await getButton(guestPage, 'احظر').click();
+
+  await expect(guestPage.getByText('إعلان')).toHaveCount(0);
+});
+
 test('a contest runs from its set-up to its winner', async ({ server, openApp, page: host }) => {
   const { room, ownerPage, guestPage } = await openRoom(server, openApp);
-  const poet = await joinWithoutApp(host, server, await server.createMember({ displayName: 'راكان بن طامي' }), room.id);
+  const poet = await joinWithoutApp(
+    host,
+    server,
+    await server.createMember({ displayName: 'راكان بن طامي' }),
+    room.id,
+  );
   await poet.sendCommand('seat.request');
   await getButton(ownerPage, 'قبول').click();
   await chooseFromSheet(ownerPage, getButton(ownerPage, 'خيارات المجلس'), /^نوع المجلس/);

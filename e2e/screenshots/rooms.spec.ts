@@ -3,13 +3,17 @@ import type { Page } from '@playwright/test';
 import { openLink, setOffline } from '../support/app';
 import type { DevServer, Member } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
-import { setMediaServerRunning } from '../support/mediaServer';
+import { setMediaServerRunning, simulateSpeech } from '../support/mediaServer';
 import { chooseFromSheet, createRoom, getButton, getSeat, joinWithoutApp } from '../support/rooms';
 import type { Attendee } from '../support/rooms';
 import { capture, captureVariants } from '../support/screenshots';
 
 const SPEAKER_NAMES = ['فهد بن عايض', 'متعب بن سلطان', 'نايف بن حمد', 'بدر بن خالد', 'راكان بن طامي'];
-const MESSAGES = ['مساكم الله بالخير يا الربع', 'الله يحيي هالصوت', 'كمّل السالفة يا أبو ناصر، وش صار يوم وصلتوا الصمّان وطاح عليكم المطر؟'];
+const MESSAGES = [
+  'مساكم الله بالخير يا الربع',
+  'الله يحيي هالصوت',
+  'كمّل السالفة يا أبو ناصر، وش صار يوم وصلتوا الصمّان وطاح عليكم المطر؟',
+];
 
 test.use({ freshServer: { hasLiveKit: true } });
 test.beforeEach(({ server }) => setMediaServerRunning(server, true));
@@ -49,16 +53,22 @@ test('list and form', async ({ server, openApp, page: host }) => {
   await capture(page, 'list-empty');
 
   const rooms = [
-    { name: 'عيال آل حمدان وجيرانهم من أهل الديرة كلهم', background: 'palmGrove', seatCount: 4 },
+    { name: 'عيال آل حمدان وجيرانهم من أهل الديرة', background: 'palmGrove', seatCount: 4 },
     { name: 'تحدّي الفروع', background: 'diriyah', mode: 'contest', seatCount: 12 },
     { name: 'ليلة القصيد', background: 'desertNight', mode: 'discussion' },
   ] as const;
   for (const [index, input] of rooms.entries()) {
     const owner = await server.createMember({ displayName: SPEAKER_NAMES[index] });
-    await (await joinWithoutApp(host, server, owner, (await createRoom(owner, input)).id)).sendCommand('seat.take');
+    await (
+      await joinWithoutApp(host, server, owner, (await createRoom(owner, input)).id)
+    ).sendCommand('seat.take');
   }
   const owner = await server.createMember();
-  const busiest = await createRoom(owner, { name: 'مجلس أبو مشعل', subject: 'سوالف الأولين وقصص الديرة', background: 'majlis' });
+  const busiest = await createRoom(owner, {
+    name: 'مجلس أبو مشعل',
+    subject: 'سوالف الأولين وقصص الديرة',
+    background: 'majlis',
+  });
   await fillRoom(host, server, owner, busiest.id);
   await joinWithoutApp(host, server, await server.createMember(), busiest.id);
   await expect(page.getByText('مستمع واحد')).toBeVisible();
@@ -89,13 +99,32 @@ test('room of its owner', async ({ server, openApp, page: host }) => {
   const page = await openApp(owner);
   await page.getByRole('tablist').waitFor();
   const { controller, speakers, seatSpeakers } = await fillRoom(host, server, owner, room.id);
+  for (const [index, giftId] of ['dallah', 'finjan', 'mabkhara'].entries()) {
+    const gift = { requestId: giftId, giftId, contextType: 'room', contextId: room.id } as const;
+    await speakers[4].sendCommand('gift.send', { ...gift, receiverId: [owner, ...speakers][index].id });
+  }
+  await simulateSpeech(page);
   await controller.sendCommand('seat.lock', { index: 7, locked: true });
   await openLink(page, `rooms/${room.id}`);
   await expect(getSeat(page, 1, 'أنت، يتكلم')).toBeVisible();
-  const requester = await joinWithoutApp(host, server, await server.createMember({ displayName: 'تركي بن مناحي' }), room.id);
+  const requester = await joinWithoutApp(
+    host,
+    server,
+    await server.createMember({ displayName: 'تركي بن مناحي' }),
+    room.id,
+  );
   await requester.sendCommand('seat.request', { index: 6 });
   await expect(getButton(page, 'قبول')).toBeVisible();
   await captureVariants(page, 'owner');
+  await speakers[1].sendCommand('gift.send', {
+    requestId: 'rose',
+    giftId: 'rose',
+    quantity: 2,
+    contextType: 'room',
+    contextId: room.id,
+    receiverId: owner.id,
+  });
+  await capture(page, 'gift');
 
   await seatSpeakers();
   const sheets = {
@@ -104,6 +133,7 @@ test('room of its owner', async ({ server, openApp, page: host }) => {
     listeners: getButton(page, 'مستمع واحد'),
     requests: getButton(page, /^طلبات المايك/),
     sounds: getButton(page, 'المؤثرات الصوتية'),
+    gifts: getButton(page, 'أرسل هدية'),
     options: getButton(page, 'خيارات المجلس'),
     subject: getButton(page, /سالفة الليلة/),
   };
@@ -132,7 +162,11 @@ test('room of its owner', async ({ server, openApp, page: host }) => {
   await capture(page, 'sheet-contest');
   await closeSheet(page);
   await seatSpeakers();
-  await controller.sendCommand('contest.start', { contestantIds: speakers.slice(2).map(({ id }) => id), roundCount: 1, turnSeconds: 60 });
+  await controller.sendCommand('contest.start', {
+    contestantIds: speakers.slice(2).map(({ id }) => id),
+    roundCount: 1,
+    turnSeconds: 60,
+  });
   await requester.sendCommand('contest.vote', { userId: speakers[3].id });
   await expect(page.getByText('صوت واحد')).toBeVisible();
   await capture(page, 'contest-of-three');
@@ -163,7 +197,11 @@ test('room of a listener', async ({ server, openApp, page: host }) => {
   const subject = 'ربعي ذرى راسي ليا هبّت الريح\nوعزوة يميني يوم تصعب دروبي';
   await controller.sendCommand('room.update', { mode: 'contest', background: 'desertNight', subject });
   const [first, second] = [speakers[0], speakers[4]];
-  await controller.sendCommand('contest.start', { contestantIds: [first.id, second.id], roundCount: 1, turnSeconds: 120 });
+  await controller.sendCommand('contest.start', {
+    contestantIds: [first.id, second.id],
+    roundCount: 1,
+    turnSeconds: 120,
+  });
   await controller.sendCommand('contest.vote', { userId: first.id });
   await speakers[1].sendCommand('contest.vote', { userId: second.id });
   await getButton(page, `صوّت لصالح ${SPEAKER_NAMES[0]}`).click();

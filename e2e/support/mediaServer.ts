@@ -6,7 +6,10 @@ const SAMPLE_DURATION_MS = 1500;
 
 /** Resolves once the dev server's LiveKit has started or stopped. */
 export async function setMediaServerRunning(server: DevServer, isRunning: boolean): Promise<void> {
-  const response = await fetch(`${server.url}/dev/media-server`, { method: 'POST', body: JSON.stringify({ isRunning }) });
+  const response = await fetch(`${server.url}/dev/media-server`, {
+    method: 'POST',
+    body: JSON.stringify({ isRunning }),
+  });
   if (!response.ok) {
     throw new Error(`/dev/media-server answered ${response.status}: ${await response.text()}`);
   }
@@ -26,7 +29,23 @@ export async function recordPeerConnections(page: Page): Promise<void> {
   });
 }
 
-/** Returns the audio energy that the page receives in the next 1.5 s. Chromium's fake microphone beeps. */
+/** Gives the page's microphone a steady warble. Chromium's own beeps are too short to count as speech. */
+export async function simulateSpeech(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const context = new AudioContext();
+      const voice = new OscillatorNode(context, { type: 'sawtooth', frequency: 220 });
+      const vibrato = new OscillatorNode(context, { frequency: 4 });
+      const microphone = new MediaStreamAudioDestinationNode(context);
+      vibrato.connect(new GainNode(context, { gain: 80 })).connect(voice.frequency);
+      voice.connect(new GainNode(context, { gain: 0.4 })).connect(microphone);
+      [voice, vibrato].forEach((oscillator) => oscillator.start());
+      return microphone.stream;
+    };
+  });
+}
+
+/** Returns the audio energy that the page receives in the next 1.5 s. */
 export function measureReceivedAudioEnergy(page: Page): Promise<number> {
   return page.evaluate(async (durationMs) => {
     const connections: RTCPeerConnection[] = Reflect.get(globalThis, 'recordedPeerConnections');

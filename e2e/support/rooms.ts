@@ -10,13 +10,21 @@ export interface Attendee extends Member {
   sendCommand<Type extends keyof ClientCommands>(type: Type, payload?: ClientCommands[Type]): Promise<void>;
 }
 
-export function createRoom(owner: Member, overrides: Partial<Schemas['RoomInput']> = {}): Promise<Schemas['Room']> {
+export function createRoom(
+  owner: Member,
+  overrides: Partial<Schemas['RoomInput']> = {},
+): Promise<Schemas['Room']> {
   const body = { name: 'مجلس السمر', visibility: 'public', seatCount: 8, ...overrides } as const;
   return owner.api.request('post', '/rooms', { body });
 }
 
 /** Joins a room without the app. Node 20 has no WebSocket, so the socket lives in the otherwise unused `host`. */
-export async function joinWithoutApp(host: Page, server: DevServer, member: Member, roomId: string): Promise<Attendee> {
+export async function joinWithoutApp(
+  host: Page,
+  server: DevServer,
+  member: Member,
+  roomId: string,
+): Promise<Attendee> {
   if (!host.url().startsWith(server.url)) {
     await host.goto(`${server.url}/healthz`);
   }
@@ -34,7 +42,10 @@ export async function joinWithoutApp(host: Page, server: DevServer, member: Memb
       (opened, command) =>
         new Promise((resolve) => {
           const id = crypto.randomUUID();
-          opened.addEventListener('message', ({ data }) => JSON.parse(data).id === id && resolve(JSON.parse(data)));
+          opened.addEventListener(
+            'message',
+            ({ data }) => JSON.parse(data).id === id && resolve(JSON.parse(data)),
+          );
           opened.send(JSON.stringify({ id, ...command }));
         }),
       { type: type as string, channel: `room:${roomId}`, payload: payload as unknown },

@@ -64,11 +64,27 @@ export function leaveRoom(): void {
 }
 
 export function applySnapshot(snapshot: Schemas['RoomSnapshot']): void {
-  const { details, seats, requests, listenerCount, votedForId = null, serverTime } = snapshot;
+  const {
+    details,
+    seats,
+    requests,
+    listenerCount,
+    giftCoinsByUser,
+    votedForId = null,
+    serverTime,
+  } = snapshot;
   const clockOffsetMs = Date.parse(serverTime) - Date.now();
   snapshotVersion = details.version;
   versionsByPart.clear();
-  useRoomStore.setState({ details, seats, requests, listenerCount, votedForId, clockOffsetMs });
+  useRoomStore.setState({
+    details,
+    seats,
+    requests,
+    listenerCount,
+    giftCoinsByUser,
+    votedForId,
+    clockOffsetMs,
+  });
 }
 
 /** Returns false for an event that a snapshot or a later event of the same part has superseded. */

@@ -18,6 +18,7 @@ import { spacing } from '../../theme/tokens';
 import { FloatingReactions } from './room/FloatingReactions';
 import { RequestCard } from './room/RequestCard';
 import { RoomBar } from './room/RoomBar';
+import { RoomGifts } from './room/RoomGifts';
 import { RoomHeader } from './room/RoomHeader';
 import { RoomPlaceholder } from './room/RoomPlaceholder';
 import { StatusBanners } from './room/StatusBanners';
@@ -26,6 +27,7 @@ import { RoomBackdrop } from './RoomBackdrop';
 import { roomChat } from './session/roomChat';
 import { RoomSheets } from './sheets/RoomSheets';
 import { openSheet } from './sheets/sheetStore';
+import { ContestSubject } from './stage/ContestSubject';
 import { ModeCard } from './stage/ModeCard';
 import { SeatGrid } from './stage/SeatGrid';
 
@@ -84,14 +86,16 @@ function OpenRoom({ details }: { details: Schemas['RoomDetails'] }): ReactElemen
         showsVerticalScrollIndicator={false}
       >
         <StatusBanners />
-        <SubjectBar details={details} />
+        {!details.contest && <SubjectBar details={details} />}
         <ModeCard details={details} />
         <SeatGrid />
+        {details.contest && details.subject !== '' && <ContestSubject subject={details.subject} />}
       </ScrollView>
       <RequestCard />
       <ChatList chat={roomChat} onPressAuthor={openAuthorCard} style={styles.chat} />
       <RoomBar roomId={details.id} />
       <FloatingReactions />
+      <RoomGifts roomId={details.id} />
       <RoomSheets details={details} />
     </Screen>
   );

@@ -33,3 +33,9 @@ export function hasAuthorityOver(actorRole: RoomRole, targetRole: RoomRole): boo
 export function getSpeakers(state: RoomState): Schemas['Member'][] {
   return state.seats.flatMap((seat) => seat.member ?? []);
 }
+
+/** The speakers, and the owner even without a seat. */
+export function getGiftReceivers(state: RoomState): Schemas['Member'][] {
+  const owner = state.details?.owner;
+  return owner && !findSeat(state, owner.id) ? [...getSpeakers(state), owner] : getSpeakers(state);
+}

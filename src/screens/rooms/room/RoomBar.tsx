@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ChatBar } from '../../../components/chat/ChatBar';
+import { GiftButton } from '../../../components/gifts/GiftButton';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useRoomStore } from '../../../store/room';
 import { createStyles } from '../../../theme/createStyles';
@@ -14,9 +15,12 @@ import {
   useOwnSeat,
   useRoomCommand,
 } from '../session/hooks';
+import { openGiftTray } from '../session/gifts';
 import { REACTION_NAMES, reactions } from '../session/reactions';
 import { openSheet } from '../sheets/sheetStore';
 import { MicrophoneButton } from './MicrophoneButton';
+
+const MIN_WIDTH_FOR_SOUNDS_BUTTON = 375;
 
 export function RoomBar({ roomId }: { roomId: string }): ReactElement {
   const { t } = useTranslation('rooms');
@@ -30,6 +34,8 @@ export function RoomBar({ roomId }: { roomId: string }): ReactElement {
     (state) => state.requests.filter(({ kind }) => kind === 'request').length,
   );
   const [isReacting, setIsReacting] = useState(false);
+  // The sounds are also in the room's options.
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SOUNDS_BUTTON;
   const button = { variant: 'raised', isDisabled } as const;
 
   return (
@@ -57,12 +63,14 @@ export function RoomBar({ roomId }: { roomId: string }): ReactElement {
               count={requestCount}
               onPress={() => openSheet({ name: 'requests' })}
             />
-            <IconButton
-              {...button}
-              icon="music-note"
-              label={t('form.soundPack')}
-              onPress={() => openSheet({ name: 'sounds' })}
-            />
+            {!isNarrow && (
+              <IconButton
+                {...button}
+                icon="music-note"
+                label={t('form.soundPack')}
+                onPress={() => openSheet({ name: 'sounds' })}
+              />
+            )}
           </>
         )}
         {!isHost && !isSeated && (
@@ -80,6 +88,7 @@ export function RoomBar({ roomId }: { roomId: string }): ReactElement {
           label={t(isReacting ? 'room.hideReactions' : 'room.react')}
           onPress={() => setIsReacting(!isReacting)}
         />
+        <GiftButton onPress={openGiftTray} />
       </ChatBar>
     </>
   );

@@ -10,6 +10,7 @@ import { useCurrentUser } from '../../../services/session/currentUser';
 import { applyDetails, applySeat, applySeatRequest, applySnapshot, useRoomStore } from '../../../store/room';
 import { findSeat, getRole, isHostRole } from '../roles';
 import { sounds } from '../sounds';
+import { applyGift } from './gifts';
 import { getRoomChannel, useRoomCommand } from './hooks';
 import { showReaction } from './reactions';
 import { roomChat } from './roomChat';
@@ -59,6 +60,7 @@ export function useRoomChannel(roomId: string): void {
     'room.updated': applyDetails,
     'seat.updated': applySeat,
     'seatRequest.updated': handleSeatRequest,
+    'gift.sent': applyGift,
     'room.reaction': showReaction,
     'room.audience': ({ listenerCount }) => useRoomStore.setState({ listenerCount }),
     'room.memberJoined': ({ id, displayName }) => {

@@ -107,7 +107,7 @@ export function EmptySeatSheet({ index }: { index: number }): ReactElement {
           !isLocked && {
             title: t('seat.inviteListener'),
             icon: 'account-plus-outline',
-            isDeferred: true,
+            timing: 'afterClosing',
             onPress: () => openSheet({ name: 'listeners', seatIndex: index }),
           },
           {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FollowButton } from '../../../components/member/FollowButton';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { MemberName } from '../../../components/ui/MemberName';
@@ -13,10 +14,12 @@ import { useCurrentUser } from '../../../services/session/currentUser';
 import { useRoomStore } from '../../../store/room';
 import { spacing } from '../../../theme/tokens';
 import { findSeat, getRole, hasAuthorityOver } from '../roles';
+import { openGiftTray } from '../session/gifts';
 import { useIsJoined, useOwnRole, useRoomCommand } from '../session/hooks';
 import { useInviteToSeat } from './AudienceSheets';
 import { RoomSheet, SheetActions, type SheetAction } from './RoomSheet';
 import { closeSheet } from './sheetStore';
+import { useModerationRows } from './useModerationRows';
 
 interface MemberSheetProps {
   member: Schemas['Member'];
@@ -67,7 +70,7 @@ function useHostActions({ id: userId, displayName }: Schemas['Member']): SheetAc
       : {
           title: t('member.invite'),
           icon: 'microphone-plus',
-          isDeferred: true,
+          timing: 'afterClosing',
           onPress: () => inviteToSeat(userId),
         },
     ownRole === 'owner' && {
@@ -79,14 +82,14 @@ function useHostActions({ id: userId, displayName }: Schemas['Member']): SheetAc
       title: t('member.kick'),
       icon: 'account-remove-outline',
       isDestructive: true,
-      isDeferred: true,
+      timing: 'afterClosing',
       onPress: kickMember,
     },
   ];
   return actions.filter((action) => action !== false).map((action) => ({ ...action, isDisabled }));
 }
 
-export function MemberSheet({ member }: MemberSheetProps): ReactElement {
+export function MemberSheet({ member, messageId }: MemberSheetProps): ReactElement {
   const { t } = useTranslation('rooms');
   const sendCommand = useRoomCommand();
   const hostActions = useHostActions(member);
@@ -94,6 +97,13 @@ export function MemberSheet({ member }: MemberSheetProps): ReactElement {
   const isSelf = useCurrentUser().id === member.id;
   const role = useRoomStore((state) => getRole(state, member.id));
   const seat = useRoomStore((state) => findSeat(state, member.id));
+  const canReceiveGift = !isSelf && (seat !== undefined || role === 'owner');
+  const { reportRow, blockRow, reportSheet } = useModerationRows({
+    author: member,
+    target: messageId
+      ? { targetType: 'chatMessage', targetId: messageId }
+      : { targetType: 'user', targetId: member.id },
+  });
 
   return (
     <RoomSheet>
@@ -109,13 +119,25 @@ export function MemberSheet({ member }: MemberSheetProps): ReactElement {
           />
         </View>
       </View>
-      <View style={styles.row}>
+      <View style={styles.buttons}>
+        {canReceiveGift && (
+          <Button
+            size="small"
+            variant="gold"
+            icon="gift"
+            label={t('member.gift')}
+            isDisabled={isDisabled}
+            onPress={() => closeSheet(() => openGiftTray(member.id))}
+            style={styles.button}
+          />
+        )}
+        <FollowButton member={member} style={styles.button} />
         <Button
+          size="small"
           variant="soft"
-          icon="account-outline"
           label={t('member.profile')}
           onPress={() => closeSheet(() => openTarget({ targetType: 'user', targetId: member.id }))}
-          style={styles.fill}
+          style={styles.button}
         />
       </View>
       <SheetActions
@@ -130,6 +152,13 @@ export function MemberSheet({ member }: MemberSheetProps): ReactElement {
             },
         ]}
       />
+      <SheetActions
+        actions={[
+          reportRow && { ...reportRow, title: t(messageId ? 'member.reportMessage' : 'member.report') },
+          blockRow,
+        ]}
+      />
+      {reportSheet}
     </RoomSheet>
   );
 }
@@ -137,5 +166,6 @@ export function MemberSheet({ member }: MemberSheetProps): ReactElement {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

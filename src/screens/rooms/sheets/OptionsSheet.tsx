@@ -16,6 +16,7 @@ import { useIsJoined, useOwnRole, useOwnSeat, useRoomCommand } from '../session/
 import { useLeaveRoom } from '../session/useLeaveRoom';
 import { RoomSheet, SheetActions } from './RoomSheet';
 import { openSheet } from './sheetStore';
+import { useModerationRows } from './useModerationRows';
 
 function showError(error: unknown): void {
   showToast(getErrorMessage(error), 'error');
@@ -33,6 +34,10 @@ export function OptionsSheet({ details }: { details: Schemas['RoomDetails'] }): 
   const isSeated = useOwnSeat() !== undefined;
   const isOnSpeaker = useRoomStore((state) => state.audioOutput === 'speaker');
   const isDisabled = !useIsJoined();
+  const { reportRow, reportSheet } = useModerationRows({
+    target: { targetType: 'room', targetId: details.id },
+    author: details.owner,
+  });
   const isHost = isHostRole(role);
   const isOwner = role === 'owner';
   const isPrivate = details.visibility === 'private';
@@ -72,7 +77,7 @@ export function OptionsSheet({ details }: { details: Schemas['RoomDetails'] }): 
     }
   };
 
-  const deferredWrite = { isDisabled, isDeferred: true };
+  const deferredWrite = { isDisabled, timing: 'afterClosing' } as const;
   return (
     <RoomSheet title={details.name} subtitle={t('list.hostedBy', { name: details.owner.displayName })}>
       <SheetActions
@@ -104,6 +109,13 @@ export function OptionsSheet({ details }: { details: Schemas['RoomDetails'] }): 
             value: t(`backgrounds.${details.background}`),
             onPress: () => openSheet({ name: 'background' }),
           },
+          isHost && {
+            ...deferredWrite,
+            title: t('form.soundPack'),
+            icon: 'music-note',
+            value: t(`soundPacks.${details.soundPack}`),
+            onPress: () => openSheet({ name: 'sounds' }),
+          },
           {
             title: t(isOnSpeaker ? 'room.useEarpiece' : 'room.useSpeaker'),
             icon: isOnSpeaker ? 'phone-in-talk-outline' : 'volume-high',
@@ -119,8 +131,9 @@ export function OptionsSheet({ details }: { details: Schemas['RoomDetails'] }): 
       />
       <SheetActions
         actions={[
+          reportRow && { ...reportRow, title: t('room.report') },
           {
-            isDeferred: true,
+            timing: 'afterClosing',
             isDestructive: true,
             title: t('room.leave'),
             icon: 'logout',
@@ -135,6 +148,7 @@ export function OptionsSheet({ details }: { details: Schemas['RoomDetails'] }): 
           },
         ]}
       />
+      {reportSheet}
     </RoomSheet>
   );
 }

@@ -12,8 +12,8 @@ export function RoomSheet(props: Omit<SheetProps, 'isVisible' | 'onClose' | 'onH
 
 export interface SheetAction extends MenuRowProps {
   onPress: () => void;
-  /** True for an action that opens another modal or screen. Any other runs without waiting for the sheet to close. */
-  isDeferred?: boolean;
+  /** By default the action runs as the sheet starts to close. One that opens a modal or a screen cannot. */
+  timing?: 'afterClosing' | 'whileOpen';
 }
 
 /** A `false` entry is skipped, so that an action can be conditional. */
@@ -23,13 +23,15 @@ export function SheetActions({
   actions: readonly (SheetAction | false)[];
 }): ReactElement | null {
   const availableActions = actions.filter((action) => action !== false);
-  const runAction = ({ onPress, isDeferred }: SheetAction): void => {
-    if (isDeferred) {
+  const runAction = ({ onPress, timing }: SheetAction): void => {
+    if (timing === 'afterClosing') {
       closeSheet(onPress);
-    } else {
-      closeSheet();
-      onPress();
+      return;
     }
+    if (timing !== 'whileOpen') {
+      closeSheet();
+    }
+    onPress();
   };
   return availableActions.length === 0 ? null : (
     <MenuGroup>

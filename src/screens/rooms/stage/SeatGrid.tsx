@@ -39,8 +39,8 @@ const useStyles = createStyles(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.md },
   cell: { width: '25%', paddingTop: spacing.md },
   // The height includes a gift total, so that a first gift moves nothing.
-  largeCell: { minHeight: 122 },
-  smallCell: { minHeight: 108 },
+  largeCell: { minHeight: 124 },
+  smallCell: { minHeight: 112 },
   compactRow: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  compactCell: { width: 61 },
+  compactCell: { width: 66 },
 }));

@@ -12,6 +12,7 @@ import { useCurrentUser } from '../../../services/session/currentUser';
 import { useRoomStore } from '../../../store/room';
 import { createStyles } from '../../../theme/createStyles';
 import { formatNumber } from '../../../utils/numbers';
+import { getGivenName } from '../../../utils/text';
 import {
   useIsHost,
   useIsJoined,
@@ -45,12 +46,12 @@ function OccupiedSeat({
   const styles = useStyles();
   const voiceState = useVoiceState(member.id);
   const giftCoins = useRoomStore((state) => state.giftCoinsByUser[member.id] ?? 0);
-  const displayName = useCurrentUser().id === member.id ? t('you') : member.displayName;
+  const name = useCurrentUser().id === member.id ? t('you') : member.displayName;
   return (
     <Touchable
       aria-label={t('seat.memberLabel', {
         number: seat.index + 1,
-        name: displayName,
+        name,
         state: t(`seat.${voiceState}`),
       })}
       onPress={() => openSheet({ name: 'member', member })}
@@ -58,8 +59,8 @@ function OccupiedSeat({
     >
       <SpeakerAvatar member={member} size={avatarSize} />
       <MemberName
-        member={{ ...member, displayName }}
-        variant="caption"
+        member={{ ...member, displayName: getGivenName(name) }}
+        variant={isCompact ? 'caption' : 'bodySmall'}
         weight={isCompact ? 'regular' : 'bold'}
         style={styles.caption}
       />
@@ -118,9 +119,16 @@ const EMPTY_SEAT_COLORS = { free: 'action', locked: 'textTertiary', requested: '
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   seat: { alignItems: 'center', paddingHorizontal: spacing.xxs },
-  caption: { marginTop: spacing.sm, maxWidth: '100%' },
+  // The backing keeps a name legible over the moon and the lit walls of a background.
+  caption: {
+    marginTop: 6,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, borderWidth: 1 },
-  free: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.translucent },
+  free: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.surfaceRaised },
   requested: { borderColor: colors.goldAccent, backgroundColor: colors.warningSoft },
   locked: { borderColor: colors.translucent, backgroundColor: colors.surface },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { ZoomIn, ZoomOut } from 'react-native-reanimated';
 
+import { GiftTarget } from '../../../components/gifts/GiftTarget';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { SpeakingRing } from '../../../components/voice/SpeakingRing';
@@ -49,9 +50,13 @@ export function SpeakerAvatar({ member, size }: { member: Schemas['Member']; siz
     );
 
   return (
-    <View>
+    <GiftTarget userId={member.id}>
       {voiceState === 'speaking' && <SpeakingRing />}
-      <Avatar member={member} size={size} style={voiceState === 'reconnecting' && styles.dimmed} />
+      <Avatar
+        member={member}
+        size={size}
+        style={[styles.avatar, voiceState === 'reconnecting' && styles.dimmed]}
+      />
       {reaction && (
         <Animated.View entering={ZoomIn} exiting={ZoomOut} style={styles.reaction}>
           <Icon
@@ -63,7 +68,7 @@ export function SpeakerAvatar({ member, size }: { member: Schemas['Member']; siz
       )}
       {renderBadge(ROLE_BADGES[role], 'top')}
       {renderBadge(VOICE_BADGES[voiceState], 'bottom')}
-    </View>
+    </GiftTarget>
   );
 }
 
@@ -80,6 +85,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
   },
   top: { top: -5, start: -5 },
   bottom: { bottom: -4, end: -4 },
+  avatar: { boxShadow: `0 0 0 2px ${colors.translucent}` },
   dimmed: { opacity: 0.45 },
   reaction: {
     position: 'absolute',
