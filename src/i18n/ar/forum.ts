@@ -87,7 +87,7 @@ export default {
   },
   thread: {
     replies: 'الردود',
-    verses: 'الأبيات',
+    verses: 'أبيات الردّ',
     noReplies: 'ما فيه ردود بعد',
     noVerses: 'ما أحد ردّ على البيت',
     beFirst: 'كن أول من يشارك',

@@ -67,7 +67,7 @@ export default {
   },
   thread: {
     replies: 'Replies',
-    verses: 'Verses',
+    verses: 'Answering verses',
     noReplies: 'No replies yet',
     noVerses: 'No verses yet',
     beFirst: 'Be the first to join in',

@@ -41,7 +41,7 @@ export function AuthorLine({ content, trailing }: AuthorLineProps): ReactElement
       >
         <Avatar member={author} size={32} />
         <View style={styles.texts}>
-          <MemberName member={author} />
+          <MemberName member={author} numberOfLines={2} />
           <View style={styles.details}>
             <Icon name="star-four-points" size={12} color="action" />
             <Text variant="caption" color="textTertiary" style={styles.texts}>
