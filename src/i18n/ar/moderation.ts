@@ -48,6 +48,8 @@ export default {
   reportTargets: {
     user: 'ملف عضو',
     threadMessage: 'تهنئة أو تعزية',
+    topic: 'موضوع',
+    reply: 'رد في الساحة',
     chatMessage: 'رسالة دردشة',
     room: 'مجلس',
     reel: 'مقطع',

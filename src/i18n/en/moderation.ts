@@ -49,6 +49,8 @@ export default {
   reportTargets: {
     user: 'Profile',
     threadMessage: 'Congratulation or condolence',
+    topic: 'Topic',
+    reply: 'Reply',
     chatMessage: 'Chat message',
     room: 'Voice room',
     reel: 'Reel',
