@@ -20,7 +20,7 @@ interface IconProps {
 }
 
 /** Icons that point along the reading direction. They are named as in a left-to-right layout. */
-const MIRRORED_ICONS: ReadonlySet<IconName> = new Set<IconName>([
+const MIRRORED_ICONS: readonly IconName[] = [
   'arrow-left',
   'arrow-right',
   'chevron-left',
@@ -33,12 +33,12 @@ const MIRRORED_ICONS: ReadonlySet<IconName> = new Set<IconName>([
   'share-outline',
   'login',
   'logout',
-]);
+];
 
 /** A decorative icon. The control that contains it carries the accessibility label. */
 export function Icon({ name, size = 24, color = 'text', tint, style }: IconProps): ReactElement {
   const { colors, tints } = useTheme();
-  const isMirrored = useDirection() === 'rtl' && MIRRORED_ICONS.has(name);
+  const isMirrored = useDirection() === 'rtl' && MIRRORED_ICONS.includes(name);
   return (
     <MaterialDesignIcons
       aria-hidden
