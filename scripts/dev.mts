@@ -7,9 +7,9 @@ import { checkCommand, checkPortIsFree, checkService } from './prerequisites.mts
 const host = process.env.HOST ?? '127.0.0.1';
 const serverPort = Number(process.env.PORT ?? DEV_SERVER_PORT);
 const metroPort = Number(process.env.RCT_METRO_PORT ?? 8081);
-const displayHost = ['127.0.0.1', '0.0.0.0'].includes(host) ? 'localhost' : host;
-const serverUrl = `http://${displayHost}:${serverPort}`;
-const metroUrl = `http://${displayHost}:${metroPort}`;
+// Metro refuses a browser whose origin names another host than --host, even localhost for 127.0.0.1.
+const serverUrl = `http://${host}:${serverPort}`;
+const metroUrl = `http://${host}:${metroPort}`;
 
 const checkResults = await Promise.all([
   checkCommand('go', 'version', 'Go 1.26'),

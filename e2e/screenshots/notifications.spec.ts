@@ -26,10 +26,10 @@ test('the list and its settings', async ({ server, openApp }) => {
     body: 'الصلاة بعد العصر',
   });
   await expect(page.getByRole('button', { name: /^جديد/ })).toHaveCount(2);
-  await captureVariants(page, 'list');
   await setOffline(page, true);
   await capture(page, 'offline');
   await setOffline(page, false);
+  await captureVariants(page, 'list');
 
   await page.getByRole('button', { name: 'إعدادات الإشعارات' }).click();
   await page.getByRole('switch', { name: 'الأخبار' }).click();

@@ -47,6 +47,10 @@ export default {
   },
   reportTargets: {
     user: 'ملف عضو',
+    news: 'خبر',
+    occasion: 'مناسبة',
+    topic: 'موضوع في الساحة',
+    reply: 'رد في الساحة',
     threadMessage: 'تهنئة أو تعزية',
     topic: 'موضوع',
     reply: 'رد في الساحة',

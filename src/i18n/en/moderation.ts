@@ -48,6 +48,10 @@ export default {
   },
   reportTargets: {
     user: 'Profile',
+    news: 'News',
+    occasion: 'Occasion',
+    topic: 'Topic',
+    reply: 'Reply',
     threadMessage: 'Congratulation or condolence',
     topic: 'Topic',
     reply: 'Reply',
