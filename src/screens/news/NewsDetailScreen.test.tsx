@@ -51,12 +51,13 @@ test('pages through the images in the viewer', async () => {
   expect(screen.getByLabelText('2 من 2')).toHaveProp('source', { uri: 'https://ezwa.test/files/second' });
 });
 
-test('offers a member no admin actions', async () => {
+test('offers a member a report and no admin actions', async () => {
   await renderDetail(createNewsItem());
 
-  await screen.findByRole('button', { name: 'مشاركة' });
+  await pressButton('خيارات أخرى');
 
-  expect(screen.queryByRole('button', { name: 'خيارات أخرى' })).toBeNull();
+  expect(await screen.findByRole('button', { name: 'إبلاغ' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'حذف الخبر' })).toBeNull();
 });
 
 test('deletes an item after the admin confirms', async () => {

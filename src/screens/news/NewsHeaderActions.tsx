@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAction } from '../../components/form/useDeleteAction';
+import { useModerationActions } from '../../components/moderation/useModerationActions';
 import { ShareButton } from '../../components/share/ShareButton';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { showToast } from '../../components/ui/overlays';
@@ -23,22 +24,26 @@ export function NewsHeaderActions({ item }: { item: NewsItem }): ReactElement {
     message: t('delete.message'),
     onConfirm: () => deleteNews.mutate(),
   });
+  const { reportAction, reportSheet } = useModerationActions({
+    target: { targetType: 'news', targetId: item.id },
+    author: item.author,
+  });
 
   return (
     <>
       <ShareButton path={getNewsPath(item.id)} formatText={(link) => formatNewsShareText(item, link)} />
-      {isAdmin && (
-        <OverflowMenu
-          actions={[
-            {
-              label: t('form.editTitle'),
-              icon: 'pencil-outline',
-              onPress: () => navigation.navigate('NewsEdit', { newsId: item.id }),
-            },
-            deleteAction,
-          ]}
-        />
-      )}
+      <OverflowMenu
+        actions={[
+          isAdmin && {
+            label: t('form.editTitle'),
+            icon: 'pencil-outline',
+            onPress: () => navigation.navigate('NewsEdit', { newsId: item.id }),
+          },
+          reportAction,
+          isAdmin && deleteAction,
+        ]}
+      />
+      {reportSheet}
     </>
   );
 }
