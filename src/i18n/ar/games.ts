@@ -30,7 +30,7 @@ export default {
   lobby: {
     title: 'طاولة {{game}}',
     seatCount: '{{filled}} من {{total}}',
-    sitHere: 'اجلس هنا',
+    sitHere: 'اجلس',
     sitAt: 'اجلس في المقعد {{number}}',
     addBot: 'أضف بوت للمقعد الشاغر',
     start: 'ابدأ اللعب',

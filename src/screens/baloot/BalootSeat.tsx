@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   top: { top: spacing.xxl, left: '50%', marginLeft: 36 },
   left: { bottom: '50%', marginBottom: 44, left: 40 },
   right: { bottom: '50%', marginBottom: 44, right: 40 },
-  bottom: { bottom: spacing.sm, left: '50%', marginLeft: 64 },
+  bottom: { bottom: spacing.sm, right: spacing.xxl },
 });

@@ -92,6 +92,16 @@ test('unmuting publishes the microphone and tells the other seats', async () => 
   expect(realtimeMedia.clients.at(-1)?.isMicrophoneEnabled).toBe(true);
 });
 
+test('an unmuted player who talks is marked as speaking', async () => {
+  const realtimeMedia = createFakeRealtimeMedia();
+  const unmutedSeats = seats.map((seat) => ({ ...seat, isMuted: seat.index !== 1 }));
+  await renderTable({ ...lobby, table: { ...lobby.table, seats: unmutedSeats } }, { realtimeMedia });
+
+  await act(async () => realtimeMedia.setSpeakingUserIds([createMember().id]));
+
+  expect(screen.getByRole('img', { name: 'ماجد بن فهد يتكلم' })).toBeVisible();
+});
+
 test('a denied microphone leads to the settings', async () => {
   await renderTable(lobby, { permissions: createFakePermissions({ microphone: 'denied' }) });
 
