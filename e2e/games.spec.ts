@@ -1,6 +1,11 @@
 import { setOffline } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
+  measureReceivedAudioEnergy,
+  recordPeerConnections,
+  setMediaServerRunning,
+} from './support/mediaServer';
+import {
   CARD_CORNER,
   getButton,
   getLegalCards,
@@ -8,6 +13,8 @@ import {
   playBalootUntil,
   skipToMatchEnd,
 } from './support/tables';
+
+const AUDIBLE_ENERGY = 0.001;
 
 test.use({ freshServer: true });
 test.describe.configure({ timeout: 300_000 });
@@ -97,16 +104,23 @@ test('a member joins a listed table from the hub and leaves it again', async ({ 
 test.describe('with the media server', () => {
   test.use({ freshServer: { hasLiveKit: true } });
 
-  test('a player who unmutes is shown speaking to the others', async ({ server, openApp }) => {
+  test('a player is heard by the others only while unmuted', async ({ server, openApp }) => {
+    await setMediaServerRunning(server, true);
     const host = await server.createMember();
     const table = await host.api.request('post', '/tables', { body: { game: 'baloot' } });
     const listener = await openApp(host, { path: `tables/${table.id}` });
+    await recordPeerConnections(listener);
     const speaker = await openApp(await server.createMember({ displayName: 'فهد' }), {
       path: `t/${table.inviteCode}`,
     });
 
-    await getButton(speaker, 'افتح المايك').click();
+    const receivedEnergy = expect.poll(() => measureReceivedAudioEnergy(listener), { timeout: 60_000 });
 
-    await expect(listener.getByRole('img', { name: 'فهد يتكلم' })).toBeVisible({ timeout: 90_000 });
+    await getButton(speaker, 'افتح المايك').click();
+    await receivedEnergy.toBeGreaterThan(AUDIBLE_ENERGY);
+
+    await getButton(speaker, 'اقفل المايك').click();
+    await expect(listener.getByRole('img', { name: 'مايك فهد مقفل' })).toBeVisible();
+    await receivedEnergy.toBeLessThan(AUDIBLE_ENERGY);
   });
 });
