@@ -12,12 +12,10 @@ import (
 	"ezwa/server/internal/text"
 )
 
-// withSubtree defines subtree(id) as node $1 and its descendants.
-const withSubtree = `
-	WITH RECURSIVE subtree AS (
-		SELECT $1::uuid AS id
-		UNION ALL
-		SELECT child.id FROM tree_nodes child JOIN subtree ON child.parent_id = subtree.id) `
+// subtreeIDs is the array of node $1 and its descendants, which below the root span at most two levels.
+const subtreeIDs = `ARRAY(
+	SELECT id FROM tree_nodes
+	WHERE id = $1 OR parent_id = ANY ($1::uuid || ARRAY(SELECT id FROM tree_nodes WHERE parent_id = $1)))`
 
 // CreateTreeNode adds a node one level below its parent.
 func (s *Service) CreateTreeNode(ctx context.Context, request api.CreateTreeNodeRequestObject) (api.CreateTreeNodeResponseObject, error) {
@@ -71,8 +69,8 @@ func (s *Service) DeleteTreeNode(ctx context.Context, request api.DeleteTreeNode
 		}
 		// Banned members are not counted, but may still be linked.
 		if err := database.ExecAll(ctx, tx, []string{
-			withSubtree + `UPDATE users SET branch_node_id = NULL WHERE branch_node_id IN (SELECT id FROM subtree)`,
-			withSubtree + `DELETE FROM tree_nodes WHERE id IN (SELECT id FROM subtree)`,
+			`UPDATE users SET branch_node_id = NULL WHERE branch_node_id = ANY (` + subtreeIDs + `)`,
+			`DELETE FROM tree_nodes WHERE id = ANY (` + subtreeIDs + `)`,
 		}, node.ID); err != nil {
 			return err
 		}
