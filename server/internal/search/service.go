@@ -9,6 +9,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/oapi-codegen/runtime/types"
+	"golang.org/x/sync/errgroup"
 
 	"ezwa/server/api"
 	"ezwa/server/internal/arabic"
@@ -61,16 +62,20 @@ func (s *Service) Search(ctx context.Context, request api.SearchRequestObject) (
 	return api.Search200JSONResponse{Items: items, IsApproximate: search.isApproximate && len(items) > 0}, err
 }
 
+// searchSources queries the sources concurrently, and keeps their order.
 func (s *Service) searchSources(ctx context.Context, selected []source, search criteria) ([]api.SearchResult, error) {
-	items := []api.SearchResult{}
-	for _, source := range selected {
-		matches, err := s.searchSource(ctx, source, search)
-		if err != nil {
-			return nil, err
-		}
-		items = append(items, matches...)
+	matches := make([][]api.SearchResult, len(selected))
+	group, ctx := errgroup.WithContext(ctx)
+	for index, source := range selected {
+		group.Go(func() (err error) {
+			matches[index], err = s.searchSource(ctx, source, search)
+			return err
+		})
 	}
-	return items, nil
+	if err := group.Wait(); err != nil {
+		return nil, err
+	}
+	return append([]api.SearchResult{}, slices.Concat(matches...)...), nil
 }
 
 // searchSource reads the name index first. For a common name it fills the limit at once, whereas the

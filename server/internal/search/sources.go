@@ -10,7 +10,8 @@ type source struct {
 	targetType api.TargetType
 	// columns selects the id, title, subtitle, kind, date and member of a result.
 	columns string
-	tables  string
+	// tables may sort in a subquery, so that only the first matches are joined to their authors.
+	tables string
 	// text must equal the argument of build_search_vector in the table's index.
 	text string
 	// visibility holds for the rows that the viewer may see.
@@ -55,7 +56,7 @@ var sources = []source{
 	{
 		targetType: api.TargetTypeOccasion,
 		columns:    `o.id, o.title, o.city, o.type, o.date, NULL::record`,
-		tables:     `occasions o JOIN users u ON u.id = o.created_by`,
+		tables:     `(SELECT * FROM occasions ORDER BY date DESC) o JOIN users u ON u.id = o.created_by`,
 		text:       `o.title || ' ' || o.hosts || ' ' || o.city`,
 		visibility: `o.status = 'approved' AND ` + member.IsVisible("u", "$1"),
 		order:      `o.date DESC`,
@@ -63,7 +64,7 @@ var sources = []source{
 	{
 		targetType: api.TargetTypeTopic,
 		columns:    `t.id, t.title, left(t.body, 160), t.kind, NULL::date, NULL::record`,
-		tables:     `topics t JOIN users u ON u.id = t.author_id`,
+		tables:     `(SELECT * FROM topics ORDER BY created_at DESC) t JOIN users u ON u.id = t.author_id`,
 		text:       `t.title || ' ' || t.body`,
 		visibility: member.IsVisible("u", "$1"),
 		order:      `t.created_at DESC`,
