@@ -19,8 +19,9 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN regexp_replace(word, '^(?:[وب]?ال|لل|ابو|عبد(?:ال)?|و)(?=..)', '');
 
 -- The high cost keeps the planner from computing this for each row in place of using an index.
+-- PARALLEL RESTRICTED keeps that cost from starting workers, which take longer than the search.
 CREATE FUNCTION build_search_vector(input text) RETURNS tsvector
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 100000
+LANGUAGE sql IMMUTABLE STRICT PARALLEL RESTRICTED COST 100000
 RETURN array_to_tsvector(ARRAY(
     SELECT unnest(ARRAY[word, stem, get_consonant_lexeme(word), get_consonant_lexeme(stem)])
     FROM unnest(split_search_words(input)) raw_word, left(raw_word, 60) word, strip_word_prefix(word) stem
