@@ -10,7 +10,8 @@ type source struct {
 	targetType api.TargetType
 	// columns selects the id, title, subtitle, kind, date and member of a result.
 	columns string
-	// tables may sort in a subquery, so that only the first matches are joined to their authors.
+	// tables repeats order in a subquery. PostgreSQL then finds the matches by index and joins only the
+	// first; otherwise it may read the table in that order and compute every row's search vector.
 	tables string
 	// text must equal the argument of build_search_vector in the table's index.
 	text string
@@ -48,7 +49,7 @@ var sources = []source{
 	{
 		targetType: api.TargetTypeNews,
 		columns:    `n.id, n.title, left(n.body, 160), n.type, NULL::date, NULL::record`,
-		tables:     `news_items n`,
+		tables:     `(SELECT * FROM news_items ORDER BY published_at DESC) n`,
 		text:       `n.title || ' ' || n.body || ' ' || coalesce(n.condolence ->> 'deceasedName', '')`,
 		visibility: `true`,
 		order:      `n.published_at DESC`,
