@@ -52,8 +52,6 @@ export default {
     topic: 'موضوع في الساحة',
     reply: 'رد في الساحة',
     threadMessage: 'تهنئة أو تعزية',
-    topic: 'موضوع',
-    reply: 'رد في الساحة',
     chatMessage: 'رسالة دردشة',
     room: 'مجلس',
     reel: 'مقطع',

@@ -53,8 +53,6 @@ export default {
     topic: 'Topic',
     reply: 'Reply',
     threadMessage: 'Congratulation or condolence',
-    topic: 'Topic',
-    reply: 'Reply',
     chatMessage: 'Chat message',
     room: 'Voice room',
     reel: 'Reel',
