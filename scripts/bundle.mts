@@ -25,8 +25,21 @@ function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
 }
 
+interface SourceMap {
+  sources?: string[];
+  /** Metro writes an index map, which has a section for each module. */
+  sections?: { map: SourceMap }[];
+}
+
+function listSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => listSources(map))];
+}
+
 function findDevModules(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = listSources(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
+  if (sources.length === 0) {
+    throw new Error(`source map ${sourceMapPath} lists no sources`);
+  }
   return sources.filter((source) => path.resolve(PROJECT_DIRECTORY, source).startsWith(DEV_DIRECTORY));
 }
 
