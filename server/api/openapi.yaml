@@ -2916,17 +2916,20 @@ components:
     TableGame:
       enum:
         - baloot
+        - tictactoe
       type: string
       description: A turn-based game. Each game's fragment adds its name.
     GameView:
       anyOf:
         - $ref: "#/components/schemas/BalootView"
+        - $ref: "#/components/schemas/TicTacToeView"
       description: What one seat may see, with its legal moves. Each game's fragment adds its view.
       x-go-type: json.RawMessage
       x-go-type-skip-optional-pointer: true
     GameMove:
       anyOf:
         - $ref: "#/components/schemas/BalootMove"
+        - $ref: "#/components/schemas/TicTacToeMove"
       description: Each game's fragment adds its move.
       x-go-type: json.RawMessage
     BalootCards:
@@ -5999,6 +6002,45 @@ components:
         nextCursor:
           type: string
           nullable: true
+    TicTacToeMove:
+      type: object
+      required:
+        - cell
+      properties:
+        cell:
+          type: integer
+          minimum: 0
+          maximum: 8
+    TicTacToeView:
+      type: object
+      required:
+        - game
+        - seat
+        - cells
+        - legalCells
+        - winningLine
+      properties:
+        game:
+          type: string
+          enum:
+            - tictactoe
+        seat:
+          type: integer
+          description: Seat 0 plays X and seat 1 plays O.
+        cells:
+          type: array
+          items:
+            type: integer
+          description: Row by row, the seat that marked each cell, or -1.
+        legalCells:
+          type: array
+          items:
+            type: integer
+        winningLine:
+          type: array
+          items:
+            type: integer
+          description: Empty until a seat has three in a row.
     TreeLevel:
       type: string
       enum:

@@ -14,6 +14,7 @@ import arNews from './ar/news';
 import arOccasions from './ar/occasions';
 import arReels from './ar/reels';
 import arThread from './ar/thread';
+import arTicTacToe from './ar/tictactoe';
 import arProfile from './ar/profile';
 import arSearch from './ar/search';
 import arTree from './ar/tree';
@@ -38,6 +39,7 @@ import enNews from './en/news';
 import enOccasions from './en/occasions';
 import enReels from './en/reels';
 import enThread from './en/thread';
+import enTicTacToe from './en/tictactoe';
 import enProfile from './en/profile';
 import enSearch from './en/search';
 import enTree from './en/tree';
@@ -66,6 +68,7 @@ export const resources = {
     occasions: arOccasions,
     reels: arReels,
     thread: arThread,
+    tictactoe: arTicTacToe,
     profile: arProfile,
     search: arSearch,
     tree: arTree,
@@ -92,6 +95,7 @@ export const resources = {
     occasions: enOccasions,
     reels: enReels,
     thread: enThread,
+    tictactoe: enTicTacToe,
     profile: enProfile,
     search: enSearch,
     tree: enTree,

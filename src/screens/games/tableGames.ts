@@ -1,4 +1,5 @@
 import { BalootTable } from '../baloot/BalootTable';
+import { TicTacToeTable } from '../tictactoe/TicTacToeTable';
 import type { TableGame, TableGameDefinition } from './types';
 
 /** Every game that is played at a table, in the hub's order. */
@@ -8,4 +9,5 @@ export const tableGames: Record<TableGame, TableGameDefinition> = {
     hasPartners: true,
     showcase: { gradient: 'hero', cards: ['JC', 'KH', 'AS'] },
   },
+  tictactoe: { getTable: () => TicTacToeTable, hasPartners: false },
 };
