@@ -1,0 +1,2 @@
+DROP TABLE arcade_weekly_bests;
+DROP INDEX game_tables_runs_by_host;

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { spacing } from '../../../theme/tokens';
+
+export function CasualGames(): ReactElement {
+  const { t } = useTranslation('arcade');
+  return (
+    <>
+      <SectionHeader title={t('casualGames')} />
+      <View style={styles.tiles}></View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+});
