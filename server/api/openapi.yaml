@@ -217,6 +217,57 @@ paths:
                 $ref: "#/components/schemas/Tribe"
         default:
           $ref: "#/components/responses/Problem"
+  /arcade/runs:
+    post:
+      operationId: createArcadeRun
+      description: Records a finished run. A score earns neither coins nor reputation.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ArcadeRunInput"
+      responses:
+        "201":
+          description: The run's one-seat table.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ResourceReference"
+        default:
+          $ref: "#/components/responses/Problem"
+  /arcade/leaderboard:
+    get:
+      operationId: getArcadeLeaderboard
+      parameters:
+        - name: game
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGame"
+      responses:
+        "200":
+          description: The best scores of this week, which starts on Sunday.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ArcadeLeaderboard"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/arcade-bests:
+    get:
+      operationId: getArcadeBests
+      responses:
+        "200":
+          description: The viewer's best score in each game, or 0.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ArcadeBests"
+        default:
+          $ref: "#/components/responses/Problem"
   /billing/products:
     get:
       operationId: listBillingProducts
@@ -2404,6 +2455,7 @@ components:
         - account_banned
         - last_admin
         - invalid_email
+        - impossible_score
         - sawa_rejected
         - invalid_receipt
         - unknown_product
@@ -2913,6 +2965,68 @@ components:
         contactPhone:
           type: string
           maxLength: 64
+    ArcadeGame:
+      type: string
+      enum:
+        - cells
+        - snake
+    ArcadeRunInput:
+      type: object
+      required:
+        - game
+        - score
+        - durationMs
+        - endedAt
+      properties:
+        game:
+          $ref: "#/components/schemas/ArcadeGame"
+        score:
+          type: integer
+          minimum: 1
+          maximum: 100000000
+        durationMs:
+          type: integer
+          minimum: 1
+          maximum: 86400000
+          description: Time in play without pauses.
+        endedAt:
+          type: string
+          format: date-time
+          description: Selects the week. A future time counts as now.
+    ArcadeBests:
+      type: object
+      required:
+        - cells
+        - snake
+      properties:
+        cells:
+          type: integer
+        snake:
+          type: integer
+    ArcadeLeaderboardEntry:
+      type: object
+      required:
+        - member
+        - score
+      properties:
+        member:
+          $ref: "#/components/schemas/Member"
+        score:
+          type: integer
+    ArcadeLeaderboard:
+      type: object
+      required:
+        - entries
+        - ownScore
+      properties:
+        entries:
+          type: array
+          description: The top 20, best first. The earlier of two equal scores ranks higher.
+          items:
+            $ref: "#/components/schemas/ArcadeLeaderboardEntry"
+        ownScore:
+          type: integer
+          description: The viewer's best score of this week or 0.
     TableGame:
       enum:
         - baloot

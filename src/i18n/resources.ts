@@ -1,4 +1,5 @@
 import arApi from './ar/api';
+import arArcade from './ar/arcade';
 import arAuth from './ar/auth';
 import arChat from './ar/chat';
 import arCommon from './ar/common';
@@ -24,6 +25,7 @@ import arNavigation from './ar/navigation';
 import arNotifications from './ar/notifications';
 import arSettings from './ar/settings';
 import enApi from './en/api';
+import enArcade from './en/arcade';
 import enAuth from './en/auth';
 import enChat from './en/chat';
 import enCommon from './en/common';
@@ -53,6 +55,7 @@ import enSettings from './en/settings';
 export const resources = {
   ar: {
     api: arApi,
+    arcade: arArcade,
     auth: arAuth,
     chat: arChat,
     common: arCommon,
@@ -80,6 +83,7 @@ export const resources = {
   },
   en: {
     api: enApi,
+    arcade: enArcade,
     auth: enAuth,
     chat: enChat,
     common: enCommon,

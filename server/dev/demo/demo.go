@@ -28,6 +28,7 @@ var steps = []func(ctx context.Context, tribe *Tribe) error{
 	loadTree,
 	loadFollows,
 	loadNews,
+	loadArcadeRuns,
 	loadOccasions,
 	loadRooms,
 	loadReels,

@@ -3,6 +3,7 @@ package app
 import (
 	"ezwa/server/internal/account"
 	"ezwa/server/internal/apple"
+	"ezwa/server/internal/arcade"
 	"ezwa/server/internal/billing"
 	"ezwa/server/internal/chat"
 	"ezwa/server/internal/clip"
@@ -54,6 +55,7 @@ type Adapters struct {
 // The aliases give each embedded service its own field name.
 type (
 	Accounts   = account.Service
+	Arcade     = arcade.Service
 	Clips      = clip.Service
 	Billing    = billing.Service
 	Gifts      = gift.Service
@@ -80,6 +82,7 @@ type (
 type Features struct {
 	healthCheck
 	*Accounts
+	*Arcade
 	*Clips
 	*Billing
 	*Gifts
@@ -106,6 +109,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f := &Features{healthCheck: healthCheck{db: p.DB}}
 	f.Accounts = account.NewService(p, config.Accounts, adapters.SMS, adapters.Apple)
 	f.Tribe = tribe.NewService(p)
+	f.Arcade = arcade.NewService(p)
 	f.Tree = tree.NewService(p)
 	f.Profiles = profile.NewService(p)
 	f.Searches = search.NewService(p)

@@ -11,6 +11,7 @@ import { useChannelInvalidation } from '../../services/realtime/useChannel';
 import { useCurrentUser } from '../../services/session/currentUser';
 import { spacing } from '../../theme/tokens';
 import { useIsOnline } from '../../utils/useIsOnline';
+import { CasualGames } from './hub/CasualGames';
 import { GameHero } from './hub/GameHero';
 import { TableRow } from './hub/TableRow';
 import { TABLE_QUERIES, useCurrentTable } from './queries';
@@ -41,6 +42,7 @@ export function GamesScreen(): ReactElement {
             {(Object.keys(tableGames) as TableGame[]).map((game) => (
               <GameHero key={game} game={game} />
             ))}
+            <CasualGames />
             <SectionHeader title={t('hub.openTables')} />
           </View>
         }
