@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { spacing } from '../../../theme/tokens';
+import { TicTacToeTile } from '../../tictactoe/TicTacToeTile';
 
 export function CasualGames(): ReactElement {
   const { t } = useTranslation('arcade');
   return (
     <>
       <SectionHeader title={t('casualGames')} />
-      <View style={styles.tiles}></View>
+      <View style={styles.tiles}>
+        <TicTacToeTile />
+      </View>
     </>
   );
 }
