@@ -10,6 +10,7 @@ import arWallet from './ar/wallet';
 import arBaloot from './ar/baloot';
 import arGames from './ar/games';
 import arForum from './ar/forum';
+import arLive from './ar/live';
 import arHome from './ar/home';
 import arNews from './ar/news';
 import arOccasions from './ar/occasions';
@@ -36,6 +37,7 @@ import enWallet from './en/wallet';
 import enBaloot from './en/baloot';
 import enGames from './en/games';
 import enForum from './en/forum';
+import enLive from './en/live';
 import enHome from './en/home';
 import enNews from './en/news';
 import enOccasions from './en/occasions';
@@ -66,6 +68,7 @@ export const resources = {
     baloot: arBaloot,
     games: arGames,
     forum: arForum,
+    live: arLive,
     home: arHome,
     news: arNews,
     occasions: arOccasions,
@@ -94,6 +97,7 @@ export const resources = {
     baloot: enBaloot,
     games: enGames,
     forum: enForum,
+    live: enLive,
     home: enHome,
     news: enNews,
     occasions: enOccasions,

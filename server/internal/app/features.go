@@ -11,6 +11,7 @@ import (
 	"ezwa/server/internal/gift"
 	"ezwa/server/internal/home"
 	"ezwa/server/internal/inbox"
+	"ezwa/server/internal/live"
 	"ezwa/server/internal/media"
 	"ezwa/server/internal/moderation"
 	"ezwa/server/internal/news"
@@ -62,6 +63,7 @@ type (
 	Forum      = forum.Service
 	Home       = home.Service
 	Inbox      = inbox.Service
+	Live       = live.Service
 	Media      = media.Service
 	Moderation = moderation.Service
 	News       = news.Service
@@ -89,6 +91,7 @@ type Features struct {
 	*Forum
 	*Home
 	*Inbox
+	*Live
 	*Media
 	*Moderation
 	*News
@@ -125,6 +128,7 @@ func buildFeatures(p *platform.Platform, config Config, adapters Adapters, trans
 	f.Occasions = occasion.NewService(p, f.Threads)
 	f.RTC = rtc.NewService(p, adapters.LiveKit)
 	chatService := chat.NewService(p)
+	f.Live = live.NewService(p, f.RTC, chatService, f.Gifts)
 	f.Rooms = rooms.NewService(p, f.RTC, chatService, f.Gifts)
 	f.Tables = tables.NewService(p, f.RTC)
 	f.Sounds = sound.NewService(p, transcoder)

@@ -67,6 +67,11 @@ func AdjustCoins(ctx context.Context, tx *database.Tx, adjustment Adjustment) er
 	return err
 }
 
+// ConvertToDiamonds returns what the receiver of one gift earns.
+func ConvertToDiamonds(coins int) int {
+	return coins / coinsPerDiamond
+}
+
 // QueueGift adds the debit and the credit of send to batch. If the sender's balance is too low, the
 // whole batch fails with an error that IsOverdraft recognises.
 func QueueGift(batch *pgx.Batch, send api.GiftSend) {
@@ -83,7 +88,7 @@ func QueueGift(batch *pgx.Batch, send api.GiftSend) {
 		INSERT INTO wallet_transactions (user_id, kind, amount, ref, created_at)
 		VALUES ((SELECT user_id FROM debit), 'gift_out', -$3::bigint, $6, $7),
 			((SELECT user_id FROM credit), 'gift_in', $4, $6, $7)`,
-		send.SenderID, send.ReceiverID, send.Coins, send.Coins/coinsPerDiamond, shardIndex, send.ID, send.CreatedAt)
+		send.SenderID, send.ReceiverID, send.Coins, ConvertToDiamonds(send.Coins), shardIndex, send.ID, send.CreatedAt)
 }
 
 // IsOverdraft reports whether err is the refusal of a debit that exceeds the balance.

@@ -22,6 +22,7 @@ export default {
     requests: { title: 'طلباتي', subtitle: 'رد المشرفين على طلباتك' },
     follows: { title: 'المتابعون', subtitle: 'إذا تابعك أحد' },
     replies: { title: 'الردود', subtitle: 'الردود على مواضيعك في الساحة' },
+    live: { title: 'البث المباشر', subtitle: 'إذا بدأ أحد تتابعه بثًا' },
     reels: { title: 'المقاطع', subtitle: 'التفاعل مع مقاطعك وقصصك' },
   },
 };

@@ -22,6 +22,7 @@ export default {
     requests: { title: 'My requests', subtitle: 'The admins’ answers to your requests' },
     follows: { title: 'Followers', subtitle: 'When someone follows you' },
     replies: { title: 'Replies', subtitle: 'Replies to your topics in the Square' },
+    live: { title: 'Live', subtitle: 'When someone you follow goes live' },
     reels: { title: 'Reels', subtitle: 'Activity on your reels and stories' },
   },
 };

@@ -17,6 +17,7 @@ const APPEARANCES: Partial<Record<Category, CategoryAppearance>> = {
   requests: { icon: 'clipboard-check-outline', tint: 'green' },
   follows: { icon: 'account-plus-outline', tint: 'blue' },
   replies: { icon: 'message-reply-text-outline', tint: 'clay' },
+  live: { icon: 'access-point', tint: 'clay' },
   reels: { icon: 'play-box-multiple-outline', tint: 'plum' },
 };
 

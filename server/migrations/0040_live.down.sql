@@ -1,0 +1,1 @@
+DROP TABLE live_supporters, live_viewers, live_streams;
