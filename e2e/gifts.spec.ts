@@ -58,7 +58,7 @@ test('acceptance 5: VIP gifts are locked until the member subscribes, which also
   await pressSendGift(page, 'بيت شعر');
   await expect.poll(() => getCoinBalance(sender)).toBe(0);
   await openLink(page, `members/${sender.id}`);
-  await expect(getButton(page, 'مشاركة الملف')).toBeVisible();
+  await expect(getButton(page, /المتابِعون/)).toBeVisible();
   await expect(page.getByRole('img', { name: 'مشترك في عِزوة بلس' })).toBeVisible();
 });
 

@@ -199,7 +199,7 @@ func TestBlockStopsGiftsInBothDirections(t *testing.T) {
 func TestFailedContextStatementRollsGiftBack(t *testing.T) {
 	t.Parallel()
 	server, sender, receiver := startWithMembers(t, testserver.WithCoins(100))
-	server.Features.Gifts.RegisterContext(api.GiftContextTypeReel, gift.Context{
+	server.Features.RegisterContext(api.GiftContextTypeReel, gift.Context{
 		Authorize:       func(context.Context, gift.Target) error { return nil },
 		QueueStatements: func(batch *pgx.Batch, _ api.GiftSend) { batch.Queue(`SELECT 1 / (count(*) - 1) FROM gift_sends`) },
 	})

@@ -33,7 +33,7 @@ func NewGiftInput(giftID string, receiver *Member, contextType api.GiftContextTy
 // AllowAllReelGifts replaces the reel context with one that refuses nobody, for tests of the rules that
 // hold in every context.
 func (s *Server) AllowAllReelGifts() {
-	s.Features.Gifts.RegisterContext(api.GiftContextTypeReel, gift.Context{
+	s.Features.RegisterContext(api.GiftContextTypeReel, gift.Context{
 		Authorize: func(context.Context, gift.Target) error { return nil },
 	})
 }

@@ -100,6 +100,16 @@ test('offers a top-up when the coins are not enough', async () => {
   expect(navigationActions).toMatchObject([{ payload: { name: 'Wallet' } }]);
 });
 
+test('withdraws a refusal when another gift is chosen', async () => {
+  await openTray({ routes: { 'POST /gift-sends': createProblem(409, 'insufficient_coins') } });
+  await fireEvent.press(getSendButton());
+  await screen.findByRole('alert');
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'مميزة' }));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('locks VIP gifts without Plus', async () => {
   const { navigationActions } = await openTray();
 

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/types';
 import { useAdapters } from '../../services/native/AdaptersProvider';
 import { useIsConnected } from '../../services/realtime/RealtimeProvider';
 import { useCurrentUser } from '../../services/session/currentUser';
+import { spacing } from '../../theme/tokens';
 import { showToast } from '../ui/overlays';
 import { QueryView } from '../ui/QueryView';
 import { Sheet } from '../ui/Sheet';
@@ -13,11 +15,12 @@ import { Skeleton } from '../ui/Skeleton';
 import type { GiftSend } from './gift';
 import type { GiftOrder } from './pendingGifts';
 import { useGiftCatalogue, useWallet } from './queries';
+import { EffectsButton } from './tray/EffectsButton';
 import { GiftPicker } from './tray/GiftPicker';
 import { ReceiverPicker } from './tray/ReceiverPicker';
 import { RepeatButton } from './tray/RepeatButton';
 import { SendBar } from './tray/SendBar';
-import { TrayActions } from './tray/TrayActions';
+import { TrayBalance } from './tray/TrayBalance';
 import { TrayNotice } from './tray/TrayNotice';
 import { useGiftSelection } from './tray/useGiftSelection';
 import { getGiftErrorMessage, useSendGift } from './useSendGift';
@@ -64,9 +67,11 @@ export function GiftTray({
   const catalogue = useGiftCatalogue({ isEnabled: isVisible });
   const wallet = useWallet({ isEnabled: isVisible });
   const candidates = receivers.filter(({ id }) => id !== user.id);
-  const selection = useGiftSelection(catalogue.data?.items ?? [], candidates, initialReceiverId);
-  const [repetition, setRepetition] = useState<Repetition | null>(null);
   const [refusal, setRefusal] = useState<Error | null>(null);
+  const selection = useGiftSelection(catalogue.data?.items ?? [], candidates, initialReceiverId, () =>
+    setRefusal(null),
+  );
+  const [repetition, setRepetition] = useState<Repetition | null>(null);
 
   const closeTray = (): void => {
     setRefusal(null);
@@ -121,7 +126,7 @@ export function GiftTray({
         isVisible={isVisible}
         onClose={closeTray}
         title={t('title')}
-        trailing={<TrayActions coins={wallet.data?.coins} onTopUp={() => openScreen('Wallet')} />}
+        trailing={<TrayBalance coins={wallet.data?.coins} onTopUp={() => openScreen('Wallet')} />}
         footer={
           <>
             <TrayNotice isConnected={isConnected} refusal={refusal} onOpenScreen={openScreen} />
@@ -140,11 +145,16 @@ export function GiftTray({
           </>
         }
       >
-        <ReceiverPicker
-          receivers={candidates}
-          selectedId={receiver?.id}
-          onSelect={selection.selectReceiver}
-        />
+        <View style={styles.receiverRow}>
+          <View style={styles.fill}>
+            <ReceiverPicker
+              receivers={candidates}
+              selectedId={receiver?.id}
+              onSelect={selection.selectReceiver}
+            />
+          </View>
+          <EffectsButton />
+        </View>
         <QueryView
           query={catalogue}
           isInline
@@ -173,3 +183,8 @@ export function GiftTray({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  receiverRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

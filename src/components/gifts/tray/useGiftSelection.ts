@@ -16,12 +16,19 @@ export interface GiftSelection {
   setQuantity: (quantity: number) => void;
 }
 
+interface GiftChoice {
+  tier: GiftTier;
+  giftId?: string;
+  quantity: number;
+}
+
 export function useGiftSelection(
   gifts: readonly Gift[],
   receivers: readonly Member[],
   initialReceiverId: string | undefined,
+  onChange: () => void,
 ): GiftSelection {
-  const [choice, setChoice] = useState<{ tier: GiftTier; giftId?: string; quantity: number }>({
+  const [choice, setChoice] = useState<GiftChoice>({
     tier: 'basic',
     quantity: 1,
   });
@@ -36,15 +43,23 @@ export function useGiftSelection(
     setReceiverChoice({ initialReceiverId, receiverId });
   }
 
+  const changeChoice = (nextChoice: GiftChoice): void => {
+    setChoice(nextChoice);
+    onChange();
+  };
+
   const tierGifts = gifts.filter(({ tier }) => tier === choice.tier);
   return {
     tier: choice.tier,
     gift: tierGifts.find(({ id }) => id === choice.giftId) ?? tierGifts[0],
     receiver: receivers.find(({ id }) => id === receiverId),
     quantity: choice.quantity,
-    selectTier: (tier) => setChoice({ tier, quantity: 1 }),
-    selectGift: ({ tier, id }) => setChoice({ tier, giftId: id, quantity: 1 }),
-    selectReceiver: (id) => setReceiverChoice({ initialReceiverId, receiverId: id }),
-    setQuantity: (quantity) => setChoice({ ...choice, quantity }),
+    selectTier: (tier) => changeChoice({ tier, quantity: 1 }),
+    selectGift: ({ tier, id }) => changeChoice({ tier, giftId: id, quantity: 1 }),
+    selectReceiver: (id) => {
+      setReceiverChoice({ initialReceiverId, receiverId: id });
+      onChange();
+    },
+    setQuantity: (quantity) => changeChoice({ ...choice, quantity }),
   };
 }
