@@ -4,6 +4,7 @@ import { openLink } from './support/app';
 import { expectOnlyPlaying, generateVideo, publishClip } from './support/clips';
 import type { DevServer, Member } from './support/DevServer';
 import { expect, test } from './support/fixtures';
+import { sendGiftFromTray } from './support/gifts';
 
 async function publishReel(server: DevServer): Promise<{ author: Member; reelId: string }> {
   const author = await server.createMember({ displayName: 'نايف بن حامد' });
@@ -112,4 +113,15 @@ test("a profile opens its member's reel at the chosen tile", async ({ server, op
   await page.getByRole('button', { name: 'الأقدم' }).click();
 
   await expectOnlyPlaying(page, older.id);
+});
+
+test("a gift plays on the author's phone and pays them", async ({ server, openApp }) => {
+  const { author, reelId } = await publishReel(server);
+  const authorPage = await openApp(author, { path: `reels/${reelId}` });
+  const page = await openApp(await server.createMember({ coins: 100 }), { path: `reels/${reelId}` });
+  await expectOnlyPlaying(authorPage, reelId);
+
+  await Promise.all([authorPage.getByTestId('gift-caption').waitFor(), sendGiftFromTray(page, 'ورد طائفي')]);
+
+  expect(await author.api.request('get', '/wallet')).toMatchObject({ diamonds: 25 });
 });
