@@ -77,7 +77,7 @@ func buildToneMappingFilter(width, height int, inputTransfer string) string {
 }
 
 // buildAudioFilter always yields an endless track, so that every output has the same streams and
-// the video alone decides its length. A library sound is the second input.
+// the output duration alone decides its length. A library sound is the second input.
 func buildAudioFilter(recordedStream *stream, sound *Sound) string {
 	if recordedStream == nil && sound == nil {
 		return "anullsrc=sample_rate=48000:channel_layout=stereo[audio]"

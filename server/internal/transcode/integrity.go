@@ -38,9 +38,9 @@ func classifyUnreadableFile(path string, probeErr error) (err error) {
 
 // measureDuration reads every packet header. That detects a truncated file whose index is intact,
 // and measures a streamed recording, which declares no duration.
-func (t *Transcoder) measureDuration(ctx context.Context, path string, file container, videoStream stream) (time.Duration, error) {
-	packets := packetScanner{videoStreamIndex: strconv.Itoa(videoStream.Index)}
-	arguments := []string{"-of", "csv=print_section=0", "-show_entries", "packet=stream_index,pts_time,dts_time,duration_time"}
+func (t *Transcoder) measureDuration(ctx context.Context, path string, file container) (time.Duration, error) {
+	var packets packetScanner
+	arguments := []string{"-of", "csv=print_section=0", "-show_entries", "packet=pts_time,dts_time,duration_time"}
 	err := t.runProcess(ctx, t.ffprobePath, &packets, append(arguments, buildInputArguments(path, videoDemuxers)...))
 	if hasFailureStatus(err) {
 		return 0, fmt.Errorf("%w: %w", ErrDamaged, err)
@@ -51,28 +51,26 @@ func (t *Transcoder) measureDuration(ctx context.Context, path string, file cont
 
 	declaredSeconds := file.Format.DurationSeconds
 	toleranceSeconds := min(1, declaredSeconds/5)
-	if packets.fileEndSeconds < declaredSeconds-toleranceSeconds {
-		return 0, fmt.Errorf("%w: packets end at %.2f s of a declared %.2f s", ErrDamaged, packets.fileEndSeconds, declaredSeconds)
+	if packets.endSeconds < declaredSeconds-toleranceSeconds {
+		return 0, fmt.Errorf("%w: packets end at %.2f s of a declared %.2f s", ErrDamaged, packets.endSeconds, declaredSeconds)
 	}
 
-	seconds := packets.videoEndSeconds - file.Format.StartSeconds
+	seconds := packets.endSeconds - file.Format.StartSeconds
 	if declaredSeconds > 0 {
 		// An edit list can end before the last packet.
 		seconds = min(seconds, declaredSeconds)
 	}
 	duration := convertSeconds(seconds)
 	if duration < minDuration {
-		return 0, fmt.Errorf("%w: video duration %s is below %s", ErrUnsupportedFormat, duration, minDuration)
+		return 0, fmt.Errorf("%w: duration %s is below %s", ErrUnsupportedFormat, duration, minDuration)
 	}
 	return duration, nil
 }
 
-// packetScanner consumes ffprobe's packet lines as they arrive, and keeps only the latest end times.
+// packetScanner consumes ffprobe's packet lines as they arrive, and keeps only the latest end time.
 type packetScanner struct {
-	videoStreamIndex string
-	videoEndSeconds  float64
-	fileEndSeconds   float64
-	incompleteLine   string
+	endSeconds     float64
+	incompleteLine string
 }
 
 func (s *packetScanner) Write(data []byte) (int, error) {
@@ -80,15 +78,12 @@ func (s *packetScanner) Write(data []byte) (int, error) {
 	s.incompleteLine = lines[len(lines)-1]
 	for _, line := range lines[:len(lines)-1] {
 		fields := strings.Split(line, ",")
-		if len(fields) < 4 {
+		if len(fields) < 3 {
 			continue
 		}
-		streamIndex, presentationTime, decodeTime, duration := fields[0], fields[1], fields[2], fields[3]
+		presentationTime, decodeTime, duration := fields[0], fields[1], fields[2]
 		endSeconds := max(parseSeconds(presentationTime), parseSeconds(decodeTime)) + parseSeconds(duration)
-		s.fileEndSeconds = max(s.fileEndSeconds, endSeconds)
-		if streamIndex == s.videoStreamIndex {
-			s.videoEndSeconds = max(s.videoEndSeconds, endSeconds)
-		}
+		s.endSeconds = max(s.endSeconds, endSeconds)
 	}
 	return len(data), nil
 }

@@ -72,7 +72,7 @@ func (t *Transcoder) ProbeVideo(ctx context.Context, path string) (Video, error)
 	if videoStream.Width*videoStream.Height > maxPixelCount {
 		return Video{}, fmt.Errorf("%w: frame size %dx%d exceeds %d pixels", ErrUnsupportedFormat, videoStream.Width, videoStream.Height, maxPixelCount)
 	}
-	duration, err := t.measureDuration(ctx, path, file, *videoStream)
+	duration, err := t.measureDuration(ctx, path, file)
 	if err != nil {
 		return Video{}, err
 	}

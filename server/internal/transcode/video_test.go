@@ -139,6 +139,15 @@ func TestVariableFrameRateKeepsItsTiming(t *testing.T) {
 	requirePixelColor(t, blue, testclip.DecodeFrame(t, output.VideoPath, 1.1), 36, 64)
 }
 
+func TestLastFrameIsHeldUntilTheAudioEnds(t *testing.T) {
+	t.Parallel()
+	path := testclip.Generate(t, "clip.mkv", "-f lavfi -i color=red:s=72x128:d=0.04 -f lavfi -i sine=d=2 -c:a aac -pix_fmt yuv420p")
+
+	output := transcodeFile(t, path, transcode.Options{})
+
+	requirePixelColor(t, red, testclip.DecodeFrame(t, output.VideoPath, 1.8), 36, 64)
+}
+
 func TestMetadataIsRemoved(t *testing.T) {
 	t.Parallel()
 	path := testclip.Generate(t, "clip.mov", "-f lavfi -i testsrc2=s=72x128 -t 0.5 -timecode 01:00:00:00 "+
