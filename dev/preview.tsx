@@ -10,6 +10,7 @@ import { useSettingsStore } from '../src/store/settings';
 import { DEV_SERVER_PORT } from './devServer';
 import { createDevAppleSignIn } from './fakes/devAppleSignIn';
 import { createPreviewAdapters } from './fakes/createPreviewAdapters';
+import { ignorePlayRejections } from './ignorePlayRejections';
 import { loadPreviewFonts } from './loadPreviewFonts';
 
 declare global {
@@ -21,6 +22,8 @@ globalThis.ezwaSettings = useSettingsStore;
 
 // Lottie's browser player would otherwise fetch its WebAssembly from a CDN.
 setWasmUrl(Image.resolveAssetSource(lottiePlayer)?.uri ?? '');
+
+ignorePlayRejections();
 
 const serverUrl =
   new URLSearchParams(window.location.search).get('server') ??

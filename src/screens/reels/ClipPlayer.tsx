@@ -73,9 +73,9 @@ function ClipVideo({ clip, state, progress, onEnd, onStatusChange }: ClipVideoPr
 
   useEffect(() => {
     if (state === 'preloading' && hasPlayed.current) {
+      hasPlayed.current = false;
       video.current?.seek(0);
     }
-    hasPlayed.current = state !== 'preloading';
   }, [state]);
 
   const updateProgress = ({ currentTime }: OnProgressData): void => {
@@ -86,6 +86,7 @@ function ClipVideo({ clip, state, progress, onEnd, onStatusChange }: ClipVideoPr
       reduceMotion: ReduceMotion.Never,
     };
     if (state !== 'preloading') {
+      hasPlayed.current = true;
       progress.set(fraction < progress.get() ? fraction : withTiming(fraction, timing));
     }
   };
