@@ -1,7 +1,6 @@
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { useOverlayStore } from '../../src/components/ui/overlays';
@@ -11,9 +10,6 @@ import { useSettingsStore } from '../../src/store/settings';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
-
-// React Native's preset has no stand-in for the native commands of react-native-video.
-NativeModules.VideoManager = { seekCmd: jest.fn() };
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

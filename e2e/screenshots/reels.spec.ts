@@ -60,7 +60,10 @@ test('watching reels', async ({ server, openApp }) => {
     caption: 'قهوة الصبح',
     overlay: createTextOverlay('صباح الخير', 'marhey', 'outline'),
   });
-  await publishClip(author, 'reel', await encodeScene('camp', 1), { caption: 'سمرة المخيم' });
+  await publishClip(author, 'reel', await encodeScene('camp', 1), {
+    caption: 'سمرة المخيم',
+    overlay: JSON.stringify({ filter: 'night', layers: [] }),
+  });
   const { id } = await publishClip(author, 'reel', await encodeScene('caravan', 3), {
     caption: 'مرواح الإبل مع المغيب في نفود الدهناء',
   });

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     aspectRatio: TILE_ASPECT_RATIO,
     borderRadius: radii.row,
     overflow: 'hidden',
+    isolation: 'isolate',
     backgroundColor: darkColors.surface,
   },
   details: { padding: spacing.sm, paddingTop: spacing.xxxl },

@@ -53,12 +53,15 @@ test('asks for the reels of followed members', async () => {
 });
 
 test('shows a like before the server answers', async () => {
-  const routes = { 'PUT /reels/{id}/like': () => new Promise<null>(() => undefined) };
+  let sendResponse = (_body: null): void => undefined;
+  const response = new Promise<null>((resolve) => (sendResponse = resolve));
+  const routes = { 'PUT /reels/{id}/like': () => response };
   await renderReels([createReel({ likeCount: 4 })], { routes });
 
   await pressButton('أعجبني، 4');
 
   expect(await screen.findByRole('button', { name: 'ألغِ الإعجاب، 5' })).toBeOnTheScreen();
+  await act(async () => sendResponse(null));
 });
 
 test('rolls back a like that the server refuses', async () => {

@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Text } from '../../components/ui/Text';
 import { ReelFeed } from './feed/ReelFeed';
 import { useReels } from './queries';
+import { useDraftStore } from './uploads/draftStore';
 
 const MIN_WIDTH_FOR_TITLE = 360;
 
@@ -18,6 +19,8 @@ export function ReelsScreen(): ReactElement {
   const [scope, setScope] = useState<Scope>('latest');
   const reels = useReels({ following: scope === 'following' || undefined });
   const hasSpaceForTitle = useWindowDimensions().width >= MIN_WIDTH_FOR_TITLE;
+  // Publishing returns the pager to the top, where the member's new reel is.
+  const publishedReelId = useDraftStore((state) => state.publishedReelId);
   const { refetch } = reels;
   const openCamera = (): void => navigation.navigate('ClipCapture', { kind: 'reel' });
 
@@ -51,7 +54,7 @@ export function ReelsScreen(): ReactElement {
 
   return (
     <ReelFeed
-      pagerKey={scope}
+      pagerKey={`${scope}:${publishedReelId}`}
       query={reels}
       header={header}
       empty={

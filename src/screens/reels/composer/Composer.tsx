@@ -66,30 +66,40 @@ export function Composer({ draft, uri }: { draft: Draft; uri: string }): ReactEl
         <EditorCanvas overlay={overlay} editor={editor}>
           <DraftPreview draft={draft} uri={uri} />
         </EditorCanvas>
-        <ComposerHeader
-          draft={draft}
-          onClose={() => setOpenSheet('exit')}
-          onSaveDraft={saveDraft}
-          onOpenSounds={() => setOpenSheet('sounds')}
-        />
-        <ComposerTools
-          editor={editor}
-          layerCount={overlay.layers.length}
-          onOpenStickers={() => setOpenSheet('stickers')}
-          onOpenSounds={() => setOpenSheet('sounds')}
-        />
-        <View style={styles.stageFooter}>
-          {selectedText && <TextStyleBar text={selectedText} onChange={editor.saveText} />}
-          {!selectedText && needsTrim && (
-            <TrimBar
-              durationSeconds={media.durationSeconds}
-              startSeconds={draft.trimStartSeconds}
-              onChange={(trimStartSeconds) => updateDraft(draft.id, { trimStartSeconds })}
+        {!editor.editedText && (
+          <>
+            <ComposerHeader
+              draft={draft}
+              onClose={() => setOpenSheet('exit')}
+              onSaveDraft={saveDraft}
+              onOpenSounds={() => setOpenSheet('sounds')}
             />
-          )}
-        </View>
+            <ComposerTools
+              editor={editor}
+              layerCount={overlay.layers.length}
+              onOpenStickers={() => setOpenSheet('stickers')}
+              onOpenSounds={() => setOpenSheet('sounds')}
+            />
+            <View style={styles.stageFooter}>
+              {selectedText && <TextStyleBar text={selectedText} onChange={editor.saveText} />}
+              {!selectedText && needsTrim && (
+                <TrimBar
+                  durationSeconds={media.durationSeconds}
+                  startSeconds={draft.trimStartSeconds}
+                  onChange={(trimStartSeconds) => updateDraft(draft.id, { trimStartSeconds })}
+                />
+              )}
+            </View>
+          </>
+        )}
       </View>
-      <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+      <View
+        style={[
+          styles.panel,
+          editor.editedText && styles.hidden,
+          { paddingBottom: Math.max(insets.bottom, 12) },
+        ]}
+      >
         <FilterStrip
           value={overlay.filter}
           onChange={(filter) => updateOverlay({ filter })}
@@ -147,6 +157,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   stage: {
     flex: 1,
     overflow: 'hidden',
+    isolation: 'isolate',
     borderBottomStartRadius: radii.sheet,
     borderBottomEndRadius: radii.sheet,
   },
@@ -154,4 +165,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   panel: { gap: spacing.md, paddingTop: spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter },
   action: { flex: 1 },
+  hidden: { opacity: 0 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { showToast } from '../../../components/ui/overlays';
 import { Text } from '../../../components/ui/Text';
@@ -10,6 +10,13 @@ import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
 import { NEXT_EFFECT } from '../canvas/textStyles';
 import { MAX_LAYER_COUNT } from '../limits';
 import type { LayerEditor } from './useLayerEditor';
+
+/** A shorter screen shows no labels, and no sound tool, which the header also offers. */
+const MIN_HEIGHT_FOR_LABELS = 720;
+
+function useIsCompact(): boolean {
+  return useWindowDimensions().height < MIN_HEIGHT_FOR_LABELS;
+}
 
 interface ComposerToolsProps {
   editor: LayerEditor;
@@ -27,6 +34,7 @@ export function ComposerTools({
 }: ComposerToolsProps): ReactElement {
   const { t } = useTranslation('reels');
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const selectedText = editor.selectedLayer?.text;
   const showLayerLimit = (): void => showToast(t('composer.layerLimit', { limit: MAX_LAYER_COUNT }), 'info');
   const isFull = layerCount >= MAX_LAYER_COUNT;
@@ -43,7 +51,7 @@ export function ComposerTools({
         label={t('composer.sticker')}
         onPress={isFull ? showLayerLimit : onOpenStickers}
       />
-      <Tool icon="music-note" label={t('composer.sound')} onPress={onOpenSounds} />
+      {!isCompact && <Tool icon="music-note" label={t('composer.sound')} onPress={onOpenSounds} />}
       {selectedText && (
         <Tool
           icon="auto-fix"
@@ -64,14 +72,17 @@ interface ToolProps {
 
 function Tool({ icon, label, isActive = false, onPress }: ToolProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.tool}>
       <View style={[styles.disc, isActive && styles.activeDisc]}>
         <Icon name={icon} size={22} color={isActive ? 'onAction' : 'onHero'} />
       </View>
-      <Text variant="micro" color="onHero" maxFontSizeMultiplier={1.4} style={styles.label}>
-        {label}
-      </Text>
+      {!isCompact && (
+        <Text variant="micro" color="onHero" maxFontSizeMultiplier={1.4} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -74,7 +74,7 @@ export function TextEditor({ initialText, onSave }: TextEditorProps): ReactEleme
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flex: 1, backgroundColor: colors.scrimStrong },
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.gutter },
   inputArea: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xxl },

@@ -92,7 +92,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
-  font: { paddingHorizontal: spacing.lg },
+  font: { paddingHorizontal: 10 },
   selected: { backgroundColor: colors.action },
   swatch: { width: 28, height: 28, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.onHero },
 }));

@@ -37,6 +37,7 @@ export function StoryFooter({ story, openSheet, onOpenSheet }: StoryFooterProps)
       {isAuthor && (
         <Button
           variant="soft"
+          size="small"
           icon="eye-outline"
           label={t('story.viewCount', { count: story.viewCount })}
           onPress={() => onOpenSheet('viewers')}
@@ -55,7 +56,7 @@ export function StoryFooter({ story, openSheet, onOpenSheet }: StoryFooterProps)
           <IconLabel
             icon="timer-sand"
             variant="caption"
-            numberOfLines={1}
+            numberOfLines={2}
             label={t('story.expiry', { time: formatTimeUntil(story.expiresAt) })}
           />
         )}

@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     overflow: 'hidden',
+    isolation: 'isolate',
     borderBottomStartRadius: radii.sheet,
     borderBottomEndRadius: radii.sheet,
   },

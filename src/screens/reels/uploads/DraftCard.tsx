@@ -14,6 +14,7 @@ import { getErrorMessage } from '../../../services/api/errorMessage';
 import { useAdapters } from '../../../services/native/AdaptersProvider';
 import { useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
+import { formatDuration } from '../../../utils/numbers';
 import { formatTimeAgo } from '../../../utils/relativeTime';
 import { joinDetails } from '../../../utils/text';
 import { useIsOnline } from '../../../utils/useIsOnline';
@@ -31,7 +32,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation('reels');
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const { state, kind } = draft;
+  const { state, kind, media } = draft;
   const progress = useDraftStore(({ activeUpload }) =>
     activeUpload?.draftId === draft.id ? activeUpload.progress : null,
   );
@@ -39,7 +40,11 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const getMessage = (): string => {
     switch (state.status) {
       case 'editing':
-        return joinDetails([formatTimeAgo(draft.createdAt), draft.caption]);
+        return joinDetails([
+          media.kind === 'video' ? formatDuration(Math.round(media.durationSeconds)) : t('capture.photo'),
+          formatTimeAgo(draft.createdAt),
+          draft.caption,
+        ]);
       case 'queued':
         if (progress !== null) {
           return t('uploads.progress', { percent: Math.floor(progress * 100) });

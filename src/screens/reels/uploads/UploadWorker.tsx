@@ -97,7 +97,11 @@ function ProcessingWatcher({ draft, mediaId }: { draft: Draft; mediaId: string }
   const applyStatus = useEffectEvent((newStatus: typeof status) => {
     if (newStatus === 'ready') {
       deleteDraft(draftFiles, draft);
-      invalidateQueries(queryClient, CLIP_LISTS);
+      invalidateQueries(queryClient, CLIP_LISTS).then(() => {
+        if (draft.kind === 'reel') {
+          useDraftStore.setState({ publishedReelId: mediaId });
+        }
+      });
       showToast(t(`${draft.kind}.published`));
     } else if (newStatus === 'failed') {
       // The old key would return the failed media again.

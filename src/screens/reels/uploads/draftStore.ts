@@ -34,9 +34,11 @@ interface DraftStore {
   drafts: Draft[];
   /** The fraction sent of the one upload that is running. */
   activeUpload: { draftId: string; progress: number } | null;
+  /** The reel that this phone published last, once the lists hold it. */
+  publishedReelId: string | null;
 }
 
-const EMPTY_STORE: DraftStore = { drafts: [], activeUpload: null };
+const EMPTY_STORE: DraftStore = { drafts: [], activeUpload: null, publishedReelId: null };
 
 export const useDraftStore = create<DraftStore>(() => EMPTY_STORE);
 
