@@ -41,8 +41,10 @@ func buildVideoFilter(source stream, width, height int) string {
 	if source.isHighDynamicRange() {
 		colorFilter = buildToneMappingFilter(width, height, source.ColorTransfer)
 	}
-	// tpad holds the last frame, which a variable-rate recording may display for a long time.
-	return fmt.Sprintf("[0:%d]fps=%d:start_time=0,%s,tpad=stop=-1:stop_mode=clone,%s", source.Index, frameRate, colorFilter, videoFormatFilter)
+	// The fps filter drops a last frame that has no duration, which may be the only one, so copies follow it.
+	rateFilter := fmt.Sprintf("tpad=stop=2:stop_mode=clone,fps=%d:start_time=0:eof_action=pass", frameRate)
+	// The second tpad holds the last frame, which a variable-rate recording may display for a long time.
+	return fmt.Sprintf("[0:%d]%s,%s,tpad=stop=-1:stop_mode=clone,%s", source.Index, rateFilter, colorFilter, videoFormatFilter)
 }
 
 func buildPhotoFilter(width, height int) string {

@@ -141,7 +141,7 @@ func TestVariableFrameRateKeepsItsTiming(t *testing.T) {
 
 func TestLastFrameIsHeldUntilTheAudioEnds(t *testing.T) {
 	t.Parallel()
-	path := testclip.Generate(t, "clip.mkv", "-f lavfi -i color=red:s=72x128:d=0.04 -f lavfi -i sine=d=2 -c:a aac -pix_fmt yuv420p")
+	path := testclip.Generate(t, "clip.mkv", "-f lavfi -i color=red:s=72x128:r=1000:d=0.001 -f lavfi -i sine=d=2 -c:a pcm_s16le -pix_fmt yuv420p")
 
 	output := transcodeFile(t, path, transcode.Options{})
 
