@@ -153,16 +153,16 @@ export function Composer({ draft, uri }: { draft: Draft; uri: string }): ReactEl
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
-  stage: {
-    flex: 1,
-    overflow: 'hidden',
-    isolation: 'isolate',
-    borderBottomStartRadius: radii.sheet,
-    borderBottomEndRadius: radii.sheet,
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  stage: { flex: 1, marginBottom: -radii.sheet },
+  stageFooter: { position: 'absolute', start: 0, end: 0, bottom: radii.sheet },
+  panel: {
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.canvas,
   },
-  stageFooter: { position: 'absolute', start: 0, end: 0, bottom: 0 },
-  panel: { gap: spacing.md, paddingTop: spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter },
   action: { flex: 1 },
   hidden: { opacity: 0 },

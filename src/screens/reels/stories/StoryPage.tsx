@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useOverlayStore } from '../../../components/ui/overlays';
 import { Text } from '../../../components/ui/Text';
-import { radii, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { formatTimeAgo } from '../../../utils/relativeTime';
 import { AuthorLink } from '../AuthorLink';
 import { ClipPlayer, type PlaybackState } from '../ClipPlayer';
@@ -123,14 +123,7 @@ export function StoryPage({
 const styles = StyleSheet.create({
   page: { position: 'absolute', inset: 0 },
   hidden: { opacity: 0, zIndex: -1 },
-  stage: {
-    flex: 1,
-    flexDirection: 'row',
-    overflow: 'hidden',
-    isolation: 'isolate',
-    borderBottomStartRadius: radii.sheet,
-    borderBottomEndRadius: radii.sheet,
-  },
+  stage: { flex: 1, flexDirection: 'row' },
   previous: { flex: 1 },
   next: { flex: 2 },
   header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxxl },
