@@ -100,7 +100,7 @@ function renderPiece(piece: Piece): Float32Array {
   const stepCount = splitSteps(piece.melody).length;
   const samples = new Float32Array(Math.round(stepCount * piece.stepSeconds * SAMPLE_RATE));
 
-  function mixPattern(pattern: string, gain: number, renderStep: (symbol: string, seconds: number) => Float32Array) {
+  function mixPattern(pattern: string, gain: number, renderStep: (symbol: string, seconds: number) => Float32Array): void {
     const steps = splitSteps(pattern);
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
       const symbol = steps[stepIndex % steps.length];
