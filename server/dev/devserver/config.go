@@ -15,7 +15,7 @@ import (
 type Config struct {
 	App           app.Config
 	LiveKit       LiveKitConfig
-	PreviewOrigin string     `env:"PREVIEW_ORIGIN" envDefault:"http://localhost:8081"`
+	PreviewOrigin string     `env:"PREVIEW_ORIGIN" envDefault:"http://127.0.0.1:8081"`
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	// PushGatewayURL, if set, receives pushes in place of the fake.
 	PushGatewayURL string `env:"PUSH_GATEWAY_URL"`
