@@ -87,6 +87,16 @@ test.describe('with the media server', () => {
     expect(await guestPage.evaluate(() => globalThis.ezwaDevice.callAudio.session)).toBeNull();
   });
 
+  test('a member who enters during a media outage hears the room after it', async ({ server, openApp }) => {
+    await setMediaServerRunning(server, false);
+    const { guestPage } = await openRoom(server, openApp);
+    await expect(guestPage.getByText('الصوت غير متاح الآن').filter({ visible: true })).toBeVisible();
+
+    await setMediaServerRunning(server, true);
+
+    await expectAudio(guestPage).toBeGreaterThan(AUDIBLE_ENERGY);
+  });
+
   test('a room keeps its seats through a media outage and recovers by itself', async ({
     server,
     openApp,

@@ -2,6 +2,7 @@ package devserver
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
 	"net"
@@ -23,10 +24,10 @@ type mediaServerRequest struct {
 	IsRunning bool `json:"isRunning"`
 }
 
-// prepareLiveKit returns the zero configuration, under which media is unavailable, unless LiveKit is enabled.
+// prepareLiveKit returns a configuration without a URL, under which media is unavailable, unless LiveKit is enabled.
 func (s *Server) prepareLiveKit() (rtc.Config, error) {
 	if !s.Config.LiveKit.IsEnabled {
-		return rtc.Config{}, nil
+		return rtc.Config{APIKey: "unused", APISecret: rand.Text()}, nil
 	}
 	if s.Config.App.Port == 0 {
 		return rtc.Config{}, errors.New("PORT is 0, but LiveKit's webhooks need a known port")

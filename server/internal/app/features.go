@@ -49,7 +49,7 @@ type Adapters struct {
 	// Apple and Mailer are nil when they are not configured.
 	Apple  *apple.Client
 	Mailer moderation.Mailer
-	// LiveKit is the zero value when no media server runs.
+	// LiveKit has no URL when no media server runs.
 	LiveKit rtc.Config
 }
 

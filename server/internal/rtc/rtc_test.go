@@ -74,13 +74,14 @@ func TestTokenIsRefusedForAnUnknownRoomOrKind(t *testing.T) {
 	}
 }
 
-func TestTokenIsUnavailableWithoutAMediaServer(t *testing.T) {
+func TestSignallingIsUnavailableWithoutAMediaServer(t *testing.T) {
 	t.Parallel()
-	room := openRoom(t, testserver.Start(t))
+	server := testserver.Start(t)
+	room := openRoom(t, server)
 
-	response := room.speaker.Request(t, http.MethodPost, "/rtc-tokens", api.RtcTokenInput{Channel: room.channel})
+	status := requestSignalling(t, server, "access_token="+room.speaker.CreateMediaToken(t, room.channel))
 
-	require.Equal(t, api.ErrorCodeServiceUnavailable, response.ErrorCode)
+	require.Equal(t, http.StatusServiceUnavailable, status)
 }
 
 func TestProxyRefusesAMissingOrAlteredToken(t *testing.T) {

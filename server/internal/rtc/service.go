@@ -23,7 +23,7 @@ import (
 // WebhookPath is where LiveKit must be configured to send its events.
 const WebhookPath = "/rtc-webhooks"
 
-// Config locates LiveKit. With the zero value, media is unavailable and everything else works.
+// Config locates LiveKit. Without a URL, media is unavailable and everything else works.
 type Config struct {
 	URL       url.URL `env:"LIVEKIT_URL,notEmpty"`
 	APIKey    string  `env:"LIVEKIT_API_KEY,notEmpty"`

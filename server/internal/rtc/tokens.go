@@ -48,9 +48,6 @@ func (s *Service) CreateRtcToken(ctx context.Context, request api.CreateRtcToken
 	if _, err := s.requirePermissions(ctx, channel, holder); err != nil {
 		return nil, err
 	}
-	if !s.config.isSet() {
-		return nil, apperror.Unavailable(api.ErrorCodeServiceUnavailable, "no media server is configured")
-	}
 	token, err := s.signToken(channel, holder, Permissions{CanJoin: true})
 	return api.CreateRtcToken201JSONResponse{Token: token}, err
 }

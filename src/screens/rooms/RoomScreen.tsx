@@ -80,11 +80,7 @@ function OpenRoom({ details }: { details: Schemas['RoomDetails'] }): ReactElemen
     <Screen>
       <RoomBackdrop name={details.background} />
       <RoomHeader details={details} />
-      <ScrollView
-        style={styles.stage}
-        contentContainerStyle={styles.stageContent}
-        showsVerticalScrollIndicator={false}
-      >
+      <ScrollView style={styles.stage} contentContainerStyle={styles.stageContent}>
         <StatusBanners />
         {!details.contest && <SubjectBar details={details} />}
         <ModeCard details={details} />

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { ChipSelect, type Option } from '../../components/ui/ChipRow';
@@ -17,6 +17,8 @@ import { InviteLinkSheet } from './list/InviteLinkSheet';
 import { RoomCard } from './list/RoomCard';
 import { MODE_NAMES } from './modes';
 import { useRooms, type RoomFilter } from './queries';
+
+const MIN_WIDTH_FOR_CREATE_LABEL = 350;
 
 function countAttendees(room: Schemas['Room']): number {
   return room.listenerCount + room.speakers.length;
@@ -34,6 +36,8 @@ export function RoomsScreen(): ReactElement {
   const [isLinkSheetVisible, setIsLinkSheetVisible] = useState(false);
   const rooms = useRooms(filter, useIsFocused());
 
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_CREATE_LABEL;
   const canFeature = filter === 'all' && rooms.data !== undefined && rooms.data.length > 1;
   const featuredRoom = canFeature ? findBusiestRoom(rooms.data) : undefined;
   const filters: Option<RoomFilter>[] = [
@@ -61,7 +65,11 @@ export function RoomsScreen(): ReactElement {
                   label={t('invite.joinByLink')}
                   onPress={() => setIsLinkSheetVisible(true)}
                 />
-                <Button {...createAction} size="small" />
+                {isNarrow ? (
+                  <IconButton {...createAction} variant="primary" />
+                ) : (
+                  <Button {...createAction} size="small" />
+                )}
               </>
             }
           />

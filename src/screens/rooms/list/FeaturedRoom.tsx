@@ -37,10 +37,12 @@ export function FeaturedRoom({
         <RoomThumbnail name={room.background} size={92} />
       </View>
       <View style={styles.row}>
-        <AvatarStack members={room.speakers.slice(0, MAX_AVATAR_COUNT)} />
-        <Text variant="caption" color="onHero" style={styles.fill}>
-          {t('counts.listeners', { count: room.listenerCount })}
-        </Text>
+        <View style={styles.attendance}>
+          <AvatarStack members={room.speakers.slice(0, MAX_AVATAR_COUNT)} />
+          <Text variant="caption" color="onHero">
+            {t('counts.listeners', { count: room.listenerCount })}
+          </Text>
+        </View>
         <Button
           variant="paper"
           size="small"
@@ -58,6 +60,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  fill: { flex: 1 },
+  attendance: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   button: { minWidth: 92 },
 });
