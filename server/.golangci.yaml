@@ -17,6 +17,10 @@ linters:
     - wastedassign
   exclusions:
     generated: strict
+    rules:
+      # app.Features embeds every service, and naming the one that is meant reads better.
+      - linters: [staticcheck]
+        text: QF1008
 formatters:
   enable:
     - gofmt
