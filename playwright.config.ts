@@ -17,7 +17,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['bench/**', 'screenshots/**'] },
+    { name: 'bench', testDir: 'e2e/bench' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000 },
   ],
 });

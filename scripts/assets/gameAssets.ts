@@ -27,6 +27,8 @@ const sounds: Record<string, { expression: string; seconds: number }> = {
   card: { expression: createCardSlides([0]), seconds: 0.15 },
   deal: { expression: createCardSlides([0, 0.09, 0.18, 0.27, 0.36]), seconds: 0.55 },
   call: { expression: createMelody([440], 0), seconds: 0.5 },
+  eat: { expression: '0.2*sin(2*PI*(600+2500*t)*t)*exp(-35*t)', seconds: 0.14 },
+  defeat: { expression: createMelody([392, 587, 784], 0.06), seconds: 0.7 },
   turn: { expression: createMelody([587, 880], 0.1), seconds: 0.8 },
   win: { expression: createMelody([587, 740, 880, 1175], 0.13), seconds: 1.3 },
   loss: { expression: createMelody([440, 370, 311, 294], 0.18), seconds: 1.4 },

@@ -1,5 +1,6 @@
 // Every export of this file is one feature's FeatureRoutes.
 export { adminRoutes } from '../screens/admin/routes';
+export { arcadeRoutes } from '../screens/arcade/routes';
 export { forumRoutes } from '../screens/forum/routes';
 export { legalRoutes } from '../screens/legal/routes';
 export { gamesRoutes } from '../screens/games/routes';

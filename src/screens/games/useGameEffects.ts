@@ -5,18 +5,22 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import callSound from '../../../assets/sounds/games/call.mp3';
 import cardSound from '../../../assets/sounds/games/card.mp3';
 import dealSound from '../../../assets/sounds/games/deal.mp3';
+import defeatSound from '../../../assets/sounds/games/defeat.mp3';
+import eatSound from '../../../assets/sounds/games/eat.mp3';
 import lossSound from '../../../assets/sounds/games/loss.mp3';
 import turnSound from '../../../assets/sounds/games/turn.mp3';
 import winSound from '../../../assets/sounds/games/win.mp3';
 import { useAdapters } from '../../services/native/AdaptersProvider';
 import type { HapticEffect } from '../../services/native/haptics';
 
-export type GameEffect = 'card' | 'deal' | 'call' | 'turn' | 'win' | 'loss';
+export type GameEffect = 'card' | 'deal' | 'call' | 'eat' | 'defeat' | 'turn' | 'win' | 'loss';
 
 const EFFECTS: Record<GameEffect, { sound: number; haptic?: HapticEffect }> = {
   card: { sound: cardSound },
   deal: { sound: dealSound },
   call: { sound: callSound },
+  eat: { sound: eatSound, haptic: 'selection' },
+  defeat: { sound: defeatSound, haptic: 'heavy' },
   turn: { sound: turnSound, haptic: 'medium' },
   win: { sound: winSound, haptic: 'success' },
   loss: { sound: lossSound, haptic: 'warning' },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { spacing } from '../../../theme/tokens';
 import { TicTacToeTile } from '../../tictactoe/TicTacToeTile';
+import { ArcadeTile } from '../../arcade/ArcadeTile';
 
 export function CasualGames(): ReactElement {
   const { t } = useTranslation('arcade');
@@ -12,6 +13,8 @@ export function CasualGames(): ReactElement {
       <SectionHeader title={t('casualGames')} />
       <View style={styles.tiles}>
         <TicTacToeTile />
+        <ArcadeTile game="cells" />
+        <ArcadeTile game="snake" />
       </View>
     </>
   );
