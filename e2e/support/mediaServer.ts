@@ -4,8 +4,8 @@ import type { DevServer } from './DevServer';
 
 const SAMPLE_DURATION_MS = 1500;
 
-/** Resolves once the dev server's LiveKit has started or stopped. */
-export async function setMediaServerRunning(server: DevServer, isRunning: boolean): Promise<void> {
+/** Resolves once the dev server's LiveKit has started or stopped, with its UDP port. */
+export async function setMediaServerRunning(server: DevServer, isRunning: boolean): Promise<number> {
   const response = await fetch(`${server.url}/dev/media-server`, {
     method: 'POST',
     body: JSON.stringify({ isRunning }),
@@ -13,6 +13,7 @@ export async function setMediaServerRunning(server: DevServer, isRunning: boolea
   if (!response.ok) {
     throw new Error(`/dev/media-server answered ${response.status}: ${await response.text()}`);
   }
+  return (await response.json()).udpPort;
 }
 
 /** Makes the page's peer connections measurable. Call it before the page joins a media room. */
@@ -32,7 +33,11 @@ export async function recordPeerConnections(page: Page): Promise<void> {
 /** Gives the page's microphone a steady warble. Chromium's own beeps are too short to count as speech. */
 export async function simulateSpeech(page: Page): Promise<void> {
   await page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = async () => {
+    const getDevice = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      if (constraints?.video) {
+        return getDevice(constraints);
+      }
       const context = new AudioContext();
       const voice = new OscillatorNode(context, { type: 'sawtooth', frequency: 220 });
       const vibrato = new OscillatorNode(context, { frequency: 4 });

@@ -15,3 +15,4 @@ export { moderationRoutes } from '../screens/moderation/routes';
 export { notificationRoutes } from '../screens/notifications/routes';
 export { settingsRoutes } from '../screens/settings/routes';
 export { walletRoutes } from '../screens/wallet/routes';
+export { liveRoutes } from '../screens/live/routes';

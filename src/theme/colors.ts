@@ -117,3 +117,6 @@ export const gradients: Record<GradientName, [string, string]> = {
   clay: ['#8A4326', '#5A2A1C'],
   condolence: ['#334155', '#1E293B'],
 };
+
+/** The first three ranks, for dark screens. */
+export const medalColors: readonly string[] = ['#F3BB45', '#CBD5D1', '#D9926A'];

@@ -43,7 +43,7 @@ export default {
     backToList: 'ارجع للبثوث',
   },
   status: {
-    connecting: 'لحظات ويبدأ البث…',
+    connecting: 'نوصلك بالبث…',
     reconnecting: 'نعيد الاتصال…',
     reconnectingMessage: 'الاتصال ضعيف أو مقطوع، ونرجّعك أول ما يتحسن.',
     hostAway: 'نعيد الاتصال بصاحب البث…',

@@ -15,7 +15,7 @@ import { formatNumber } from '../../../utils/numbers';
 import { useDeleteClipAction } from '../queries';
 import type { Clip } from '../types';
 import { CommentsSheet } from './CommentsSheet';
-import { FloatingHearts } from './FloatingHearts';
+import { FloatingHearts } from '../../../components/ui/FloatingHearts';
 
 const BUTTON_SIZE = 46;
 

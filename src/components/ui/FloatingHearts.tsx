@@ -8,7 +8,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import { Icon } from '../../../components/ui/Icon';
+import { Icon } from './Icon';
 
 const MAX_HEART_COUNT = 8;
 const STAGGER_MS = 380;
@@ -16,7 +16,7 @@ const FLIGHT_MS = 2800;
 const FLIGHT_HEIGHT = 290;
 const HEART_COLORS = ['live', 'onHero', 'error'] as const;
 
-/** Floats one heart for each of the reel's latest likes, and another for each like that arrives. */
+/** Floats one heart for each of the latest likes, and another for each like that arrives. */
 export function FloatingHearts({ likeCount }: { likeCount: number }): ReactElement {
   const [initialCount] = useState(likeCount);
   const firstInitialNumber = Math.max(0, initialCount - MAX_HEART_COUNT);

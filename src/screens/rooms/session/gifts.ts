@@ -1,10 +1,8 @@
 import { create } from 'zustand';
 
-import { describeGiftSend, type GiftSend } from '../../../components/gifts/gift';
-import { GiftIcon } from '../../../components/gifts/GiftIcon';
-import { Text } from '../../../components/ui/Text';
+import { createGiftEntry } from '../../../components/gifts/createGiftEntry';
+import type { GiftSend } from '../../../components/gifts/gift';
 import { useRoomStore } from '../../../store/room';
-import { formatNumber } from '../../../utils/numbers';
 import { roomChat } from './roomChat';
 
 interface GiftState {
@@ -25,20 +23,10 @@ export function closeGiftTray(): void {
 }
 
 export function applyGift(send: GiftSend): void {
-  const { id, sender, receiverId, gift, quantity, coins } = send;
+  const { receiverId, coins } = send;
   useRoomStore.setState(({ giftCoinsByUser }) => ({
     giftCoinsByUser: { ...giftCoinsByUser, [receiverId]: (giftCoinsByUser[receiverId] ?? 0) + coins },
   }));
   useRoomGiftStore.setState({ latestSend: send });
-  const trailing = (
-    <>
-      <GiftIcon gift={gift} size={28} />
-      {quantity > 1 && (
-        <Text variant="bodySmall" weight="bold" color="goldText">
-          {`×${formatNumber(quantity)}`}
-        </Text>
-      )}
-    </>
-  );
-  roomChat.addEntry({ kind: 'highlight', id, author: sender, text: describeGiftSend(send), trailing });
+  roomChat.addEntry(createGiftEntry(send));
 }
