@@ -61,7 +61,7 @@ test.describe('with the media server', () => {
     const viewerPage = await openApp(await server.createMember(), { path: `live/${stream.id}` });
     await readNextFrameSize(viewerPage);
 
-    await hostPage.goto('about:blank');
+    await hostPage.reload();
     await expect(viewerPage.getByText('نعيد الاتصال بصاحب البث…')).toBeVisible(RECOVERY);
     await server.stop();
     await server.start();

@@ -5,7 +5,7 @@ import { describeGiftSend, type GiftSend } from './gift';
 import { GiftIcon } from './GiftIcon';
 
 /** Returns the chat line that announces a gift. */
-export function createGiftEntry(send: GiftSend): ChatEntry {
+export function createGiftEntry(send: GiftSend, text: string = describeGiftSend(send)): ChatEntry {
   const trailing = (
     <>
       <GiftIcon gift={send.gift} size={28} />
@@ -16,5 +16,5 @@ export function createGiftEntry(send: GiftSend): ChatEntry {
       )}
     </>
   );
-  return { kind: 'highlight', id: send.id, author: send.sender, text: describeGiftSend(send), trailing };
+  return { kind: 'highlight', id: send.id, author: send.sender, text, trailing };
 }

@@ -36,6 +36,7 @@ export default {
     chatMuted: 'التعليقات موقوفة',
     welcome: 'حيّاكم الله. خلّوا كلامكم طيب',
     joined: '{{name}} دخل البث',
+    sentGift: 'أهدى {{gift}}',
     notification: 'بث مباشر',
     openProfile: 'الملف الشخصي',
     diamonds: 'ألماس البث: {{total, number}}',

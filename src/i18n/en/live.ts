@@ -32,6 +32,7 @@ export default {
     chatMuted: 'Comments are off',
     welcome: 'Welcome. Please keep it kind',
     joined: '{{name}} joined',
+    sentGift: 'sent {{gift}}',
     notification: 'Live stream',
     openProfile: 'View profile',
     diamonds: 'Diamonds in this stream: {{total, number}}',

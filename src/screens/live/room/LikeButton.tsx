@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -29,6 +29,8 @@ export function LikeButton({
   const isMotionReduced = useReducedMotion();
   const likeCount = useStore(store, (state) => state.likeCount);
   const unsentCount = useRef(0);
+  const batchTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(batchTimer.current), []);
 
   const sendLikes = (): void => {
     const count = Math.min(unsentCount.current, MAX_BATCH_SIZE);
@@ -42,7 +44,7 @@ export function LikeButton({
     addLikes(store, 1);
     unsentCount.current += 1;
     if (unsentCount.current === 1) {
-      setTimeout(sendLikes, BATCH_INTERVAL_MS);
+      batchTimer.current = setTimeout(sendLikes, BATCH_INTERVAL_MS);
     }
   };
 
@@ -65,9 +67,10 @@ export function LikeButton({
 
 const styles = StyleSheet.create({
   origin: {
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    end: spacing.gutter,
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
-    marginBottom: spacing.xs,
+    bottom: spacing.xs,
   },
 });

@@ -9,7 +9,6 @@ import { GiftTray } from '../../../components/gifts/GiftTray';
 import { Screen } from '../../../components/ui/Screen';
 import type { Schemas } from '../../../services/api/types';
 import { useMediaState } from '../../../services/media/useMediaSession';
-import { spacing } from '../../../theme/tokens';
 import { SupportersSheet } from '../supporters/SupportersSheet';
 import { AuthorMenu, type AuthorSelection } from './AuthorMenu';
 import { LikeButton } from './LikeButton';
@@ -63,7 +62,7 @@ export function OpenStream({ session }: { session: LiveSession }): ReactElement 
       <StreamNotice session={session} media={media} />
       {stream && (
         <>
-          <View style={[styles.chatRow, { height: height * CHAT_HEIGHT_FRACTION }]}>
+          <View style={[styles.chatArea, { height: height * CHAT_HEIGHT_FRACTION }]}>
             <ChatList chat={session.chat} onPressAuthor={selectAuthor} style={styles.chat} />
             <LikeButton session={session} />
           </View>
@@ -105,6 +104,6 @@ export function OpenStream({ session }: { session: LiveSession }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  chatRow: { flexShrink: 1, flexDirection: 'row', paddingEnd: spacing.gutter },
+  chatArea: { flexShrink: 1 },
   chat: { flex: 1 },
 });

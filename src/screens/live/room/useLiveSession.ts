@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { createChat, type Chat } from '../../../components/chat/chatStore';
 import { createGiftEntry } from '../../../components/gifts/createGiftEntry';
+import { getGiftName } from '../../../components/gifts/gift';
 import { useGiftQueue, type GiftQueue } from '../../../components/gifts/useGiftQueue';
 import type { ApiError } from '../../../services/api/ApiError';
 import type { Schemas } from '../../../services/api/types';
@@ -59,7 +60,7 @@ export function useLiveSession(streamId: string): LiveSession {
       id !== ownId && chat.addNotice('login', t('room.joined', { name: displayName })),
     'gift.sent': (send) => {
       gifts.enqueue(send);
-      chat.addEntry(createGiftEntry(send));
+      chat.addEntry(createGiftEntry(send, t('room.sentGift', { gift: getGiftName(send.gift) })));
     },
   });
 

@@ -4,12 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CoinAmount } from '../../../components/gifts/CoinAmount';
-import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { useCurrentUser } from '../../../services/session/currentUser';
 import { createStyles } from '../../../theme/createStyles';
 import { formatNumber } from '../../../utils/numbers';
 import { useOwnSupport } from '../queries';
@@ -80,7 +78,6 @@ function OwnSupport({
 }): ReactElement {
   const { t } = useTranslation('live');
   const styles = useStyles();
-  const user = useCurrentUser();
   const { supporters, totalCoins } = useStore(session.store, (state) => state.ranking);
   const { data: own, refetch } = useOwnSupport(session.streamId);
   useEffect(() => {
@@ -91,11 +88,16 @@ function OwnSupport({
   return (
     <View style={styles.own}>
       {own?.rank !== undefined && (
-        <Text weight="bold" aria-label={t('supporters.rank', { rank: own.rank })}>
+        <Text
+          variant="title"
+          color="goldText"
+          align="center"
+          aria-label={t('supporters.rank', { rank: own.rank })}
+          style={styles.rank}
+        >
           {formatNumber(own.rank)}
         </Text>
       )}
-      <Avatar member={user} size={40} />
       <View style={styles.texts}>
         <View style={styles.total}>
           <Text variant="bodySmall" weight="bold">
@@ -135,6 +137,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  rank: { minWidth: 24 },
+  texts: { flexGrow: 1, flexBasis: 80 },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 }));
