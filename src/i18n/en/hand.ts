@@ -1,0 +1,127 @@
+export default {
+  title: 'Hand',
+  tableTitle: 'Saudi Hand',
+  tagline: 'Arrange, meld, go out',
+  goal: '5 rounds',
+  round: 'Round {{number}} of {{total}}',
+  ownCards: 'Your cards',
+  cardHint: 'Select the card, then discard it, lay it off or group it with others',
+  cardCount_one: '{{count, number}} card',
+  cardCount_other: '{{count, number}} cards',
+  opened: 'Down {{value}}',
+  notOpened: 'Not down',
+  emptyTable: 'Nobody is down yet\nThe first opening needs {{value}}',
+  tableMeld: 'Meld: {{cards}}',
+  groups: { set: 'Set {{value}}', run: 'Run {{value}}' },
+  piles: {
+    stock: 'Stock',
+    discardPile: 'Discards',
+    empty: 'empty',
+    draw: 'Draw from the stock',
+    topDiscard: 'Discard pile: {{card}}',
+    takeDiscard: 'Take the discard: {{card}}',
+    returnDiscard: 'Put the discard back',
+    discardHere: 'Discard here',
+  },
+  total: {
+    opening: 'Your total',
+    melds: 'Your melds',
+    required: 'Need {{value}}',
+    progress: 'You have {{total}} and need {{value}}',
+  },
+  actions: {
+    meld: 'Meld',
+    discard: 'Discard',
+    gather: 'Group the cards',
+    sort: 'Sort my cards',
+    clearSelection: 'Clear the selection',
+  },
+  hints: {
+    arrange: 'Drag to arrange',
+    draw: 'Draw from the stock',
+    drawOrTake: 'Draw or take the discard',
+    meldTakenCard: 'Meld the taken card',
+    meld: 'Meld, then discard',
+    layOff: 'Lay off or discard',
+    discard: 'Discard a card',
+    nextRound: 'Next round shortly',
+    selectMore: 'Select more cards to group them',
+    invalidDrop: 'It can’t go here. To discard it, drop it on the discard pile.',
+  },
+  layOff: {
+    title: 'Where does it go?',
+    low: 'Below the lowest card',
+    high: 'Above the highest card',
+    joker: 'In place of the joker',
+  },
+  summary: {
+    title: 'Round result',
+    normal: '{{name}} went out',
+    hand: '{{name}} made a Hand!',
+    noWinner: 'Out of cards, no winner',
+  },
+  sheet: {
+    title: 'Score sheet',
+    subtitle: 'The lowest total wins',
+    round: 'Round {{number}}',
+    total: 'Total',
+  },
+  rules: {
+    basics: {
+      title: 'Basics',
+      points: [
+        'Four players, each alone. Play passes to the right. Two decks and two jokers make 106 cards.',
+        'Everyone gets 14 cards. The player on the dealer’s right gets 15 and starts with a discard only.',
+        'A match is 5 rounds, and the deal moves right. The lowest total wins; equal totals share the win.',
+      ],
+    },
+    turn: {
+      title: 'Your turn',
+      points: [
+        'Draw, meld or lay off if you like, then discard. You always discard, even your last card.',
+        'You may take the top discard only for a new meld in the same turn. A lay-off is not enough.',
+        'If your time runs out, a card is drawn and discarded for you.',
+      ],
+    },
+    melds: {
+      title: 'Melds',
+      points: [
+        'A set is 3 or 4 cards of one rank, each of a different suit.',
+        'A run is 3 to 13 consecutive cards of one suit. The ace goes before the 2 or after the king, never between.',
+        'A joker stands for any card and takes its value. A meld needs at least two natural cards.',
+        'Numbers count their face value, pictures 10, and the ace 11, or 1 before the 2.',
+      ],
+    },
+    opening: {
+      title: 'Opening',
+      points: [
+        'A round’s first opening needs 51. Each later one must beat the previous one by at least 1.',
+        'Only the melds that you lay together count. After that you may lay melds of any value.',
+      ],
+    },
+    layOffs: {
+      title: 'Lay-offs and jokers',
+      points: [
+        'Once down, add to anyone’s melds: either end of a run, or a set’s missing suit.',
+        'Take a run’s joker by playing the card that it stands for.',
+        'A set’s joker goes to whoever supplies the fourth suit. With two jokers, either missing suit takes one.',
+      ],
+    },
+    scoring: {
+      title: 'Scoring',
+      points: [
+        'Going out takes 30 off. Players who are down score the cards they hold, and the others 100.',
+        'In your hand an ace counts 11 and a joker 15.',
+        'A Hand is 14 cards laid in one turn with no earlier opening, lay-off or joker swap. It takes 60 off, doubles the other scores and needs no minimum total.',
+        'An empty stock is rebuilt from the discards, twice at most. After that the round ends with no winner.',
+      ],
+    },
+    controls: {
+      title: 'At the table',
+      points: [
+        'Drag cards next to each other to form a meld, or select them and tap “Group the cards”.',
+        'Drop a card on the discard pile or on a meld. You can also select it and then tap where it goes.',
+      ],
+    },
+  },
+};
