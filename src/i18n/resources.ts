@@ -9,6 +9,7 @@ import arGifts from './ar/gifts';
 import arWallet from './ar/wallet';
 import arBaloot from './ar/baloot';
 import arGames from './ar/games';
+import arHand from './ar/hand';
 import arForum from './ar/forum';
 import arLive from './ar/live';
 import arHome from './ar/home';
@@ -36,6 +37,7 @@ import enGifts from './en/gifts';
 import enWallet from './en/wallet';
 import enBaloot from './en/baloot';
 import enGames from './en/games';
+import enHand from './en/hand';
 import enForum from './en/forum';
 import enLive from './en/live';
 import enHome from './en/home';
@@ -67,6 +69,7 @@ export const resources = {
     wallet: arWallet,
     baloot: arBaloot,
     games: arGames,
+    hand: arHand,
     forum: arForum,
     live: arLive,
     home: arHome,
@@ -96,6 +99,7 @@ export const resources = {
     wallet: enWallet,
     baloot: enBaloot,
     games: enGames,
+    hand: enHand,
     forum: enForum,
     live: enLive,
     home: enHome,

@@ -1,4 +1,5 @@
 import { BalootTable } from '../baloot/BalootTable';
+import { HandTable } from '../hand/HandTable';
 import { TicTacToeTable } from '../tictactoe/TicTacToeTable';
 import type { TableGame, TableGameDefinition } from './types';
 
@@ -8,6 +9,11 @@ export const tableGames: Record<TableGame, TableGameDefinition> = {
     getTable: () => BalootTable,
     hasPartners: true,
     showcase: { gradient: 'hero', cards: ['JC', 'KH', 'AS'] },
+  },
+  hand: {
+    getTable: () => HandTable,
+    hasPartners: false,
+    showcase: { gradient: 'clay', cards: ['QH', 'JK', 'KD'] },
   },
   tictactoe: { getTable: () => TicTacToeTable, hasPartners: false },
 };
