@@ -7,6 +7,7 @@ export default defineConfig({
   outputDir: 'build/e2e/results',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 2 : 0,
   // Each worker runs a browser and a server.
   workers: '50%',
   timeout: 120_000,

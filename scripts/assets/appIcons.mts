@@ -26,7 +26,8 @@ function renderPng(svg: string, size: number, path: string, magickOptions: strin
 }
 
 // Android tints these icons by their alpha channel: light areas become opaque, and the dark letter a hole.
-const SILHOUETTE_OPTIONS = '-background black -alpha remove -colorspace Gray -level 35%,60% -background white -alpha shape'.split(' ');
+const SILHOUETTE_OPTIONS =
+  '-background black -alpha remove -colorspace Gray -level 35%,60% -background white -alpha shape'.split(' ');
 // A launcher's mask is only certain to keep the central 66 dp of an adaptive icon's 108 dp.
 const adaptiveEmblem = addMargin(emblem, 290);
 

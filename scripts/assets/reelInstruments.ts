@@ -38,7 +38,12 @@ function getResonance(frequency: number, centerFrequency: number, widthOctaves: 
 }
 
 /** Two strings of one course, a few cents apart, whose upper harmonics decay first. */
-function renderCourse(frequency: number, seconds: number, decay: number, pluckPosition: number): Float32Array {
+function renderCourse(
+  frequency: number,
+  seconds: number,
+  decay: number,
+  pluckPosition: number,
+): Float32Array {
   const harmonics = Array.from({ length: Math.min(18, Math.floor(6000 / frequency)) }, (_, index) => {
     const number = index + 1;
     const bodyGain =
@@ -99,7 +104,10 @@ function renderClap(): Float32Array {
     noise: createNoiseBand(1300 + 400 * getNoise(), 0.6),
   }));
   return renderNote(0.18, (time) =>
-    hands.reduce((sum, { delay, noise }) => sum + (time < delay ? 0 : 0.55 * noise() * Math.exp((delay - time) * 70)), 0),
+    hands.reduce(
+      (sum, { delay, noise }) => sum + (time < delay ? 0 : 0.55 * noise() * Math.exp((delay - time) * 70)),
+      0,
+    ),
   );
 }
 

@@ -100,7 +100,11 @@ function renderPiece(piece: Piece): Float32Array {
   const stepCount = splitSteps(piece.melody).length;
   const samples = new Float32Array(Math.round(stepCount * piece.stepSeconds * SAMPLE_RATE));
 
-  function mixPattern(pattern: string, gain: number, renderStep: (symbol: string, seconds: number) => Float32Array): void {
+  function mixPattern(
+    pattern: string,
+    gain: number,
+    renderStep: (symbol: string, seconds: number) => Float32Array,
+  ): void {
     const steps = splitSteps(pattern);
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
       const symbol = steps[stepIndex % steps.length];
@@ -121,8 +125,12 @@ function renderPiece(piece: Piece): Float32Array {
     }
   }
 
-  mixPattern(piece.melody, 1, (degree, seconds) => piece.renderMelodyNote(getFrequency(piece, Number(degree)), seconds));
-  mixPattern(piece.bass, 0.45, (degree, seconds) => renderOud(getFrequency(piece, Number(degree)) / 2, seconds));
+  mixPattern(piece.melody, 1, (degree, seconds) =>
+    piece.renderMelodyNote(getFrequency(piece, Number(degree)), seconds),
+  );
+  mixPattern(piece.bass, 0.45, (degree, seconds) =>
+    renderOud(getFrequency(piece, Number(degree)) / 2, seconds),
+  );
   for (const rhythm of piece.rhythms) {
     mixPattern(rhythm, 0.75, (letter) => STROKES[letter]());
   }

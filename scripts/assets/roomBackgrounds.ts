@@ -20,7 +20,13 @@ function renderImage(name: string, filter: string, outputName: string): void {
   const size = ['-width', `${ART_WIDTH * SCALE}`, '-height', `${ART_HEIGHT * SCALE}`];
   const input = [...size, '-i', `assets/art/rooms/${name}.svg`];
   // librsvg yields premultiplied alpha, and WebP stores straight alpha.
-  const output = ['-vf', `unpremultiply=inplace=1,${filter}`, '-quality', '90', `assets/rooms/${outputName}.webp`];
+  const output = [
+    '-vf',
+    `unpremultiply=inplace=1,${filter}`,
+    '-quality',
+    '90',
+    `assets/rooms/${outputName}.webp`,
+  ];
   execFileSync('ffmpeg', ['-y', '-loglevel', 'error', ...input, ...output]);
 }
 

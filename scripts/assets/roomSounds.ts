@@ -22,7 +22,7 @@ function createSequence(count: number, createEntry: (index: number) => Score[num
 }
 
 function createPartials(frequency: number, ratios: number[], decay: number, gain: number): Note {
-  return time =>
+  return (time) =>
     ratios.reduce(
       (sum, ratio, index) =>
         sum +
@@ -38,7 +38,7 @@ function createNoiseBurst(frequency: number, decay: number, gain: number): Note 
   const radius = 0.88;
   const feedback = 2 * radius * Math.cos((2 * Math.PI * frequency) / SAMPLE_RATE);
   let [previous, beforePrevious] = [0, 0];
-  return time => {
+  return (time) => {
     const sample = (getRandom() - 0.5) * 0.1 + feedback * previous - radius ** 2 * beforePrevious;
     [previous, beforePrevious] = [sample, previous];
     return sample * gain * Math.exp(-time * decay);
@@ -47,7 +47,7 @@ function createNoiseBurst(frequency: number, decay: number, gain: number): Note 
 
 function createDrum(frequency: number, decay: number): Note {
   const skin = createNoiseBurst(1400, 60, 0.9);
-  return time => {
+  return (time) => {
     const phase = frequency * (time + 0.02 * (1 - Math.exp(-time * 40)));
     const body = Math.sin(2 * Math.PI * phase) + 0.5 * Math.sin(2 * Math.PI * phase * 2.3);
     return body * Math.exp(-time * decay) + skin(time);
@@ -69,7 +69,7 @@ function createPluck(frequency: number): Note {
 
 function createBrass(frequency: number, duration: number): Note {
   const harmonics = createPartials(frequency, [1, 2, 3, 4, 5, 6, 7], 0.5, 1);
-  return time => harmonics(time) * Math.max(0, Math.min(1, time / 0.03, (duration - time) / 0.08));
+  return (time) => harmonics(time) * Math.max(0, Math.min(1, time / 0.03, (duration - time) / 0.08));
 }
 
 function createClap(gain: number): Note {
@@ -88,18 +88,23 @@ const OUD_PHRASE = [220, 233.1, 220, 196, 174.6, 160.1, 174.6, 160.1, 146.8];
 const sounds: Record<string, { duration: number; score: Score }> = {
   drums: {
     duration: 2.8,
-    score: ARDAH_BEATS.map((start, index) => [start, index % 4 === 0 ? createDrum(95, 7) : createDrum(230, 18)]),
+    score: ARDAH_BEATS.map((start, index) => [
+      start,
+      index % 4 === 0 ? createDrum(95, 7) : createDrum(230, 18),
+    ]),
   },
   mortar: {
     duration: 2.6,
-    score: createSequence(6, index => [
+    score: createSequence(6, (index) => [
       index * 0.28,
-      index % 3 === 2 ? createPartials(1180, [1, 1.007, 2.71, 5.2], 3, 1) : createPartials(420, [1, 2.8, 4.4], 22, 1),
+      index % 3 === 2
+        ? createPartials(1180, [1, 1.007, 2.71, 5.2], 3, 1)
+        : createPartials(420, [1, 2.8, 4.4], 22, 1),
     ]),
   },
   cups: {
     duration: 1.4,
-    score: [0, 0.09, 0.2, 0.55, 0.64, 0.75].map(start => [
+    score: [0, 0.09, 0.2, 0.55, 0.64, 0.75].map((start) => [
       start,
       createPartials(2700 + getRandom() * 700, [1, 1.52, 2.4], 16, 1),
     ]),
@@ -113,23 +118,31 @@ const sounds: Record<string, { duration: number; score: Score }> = {
   },
   clapping: {
     duration: 2.4,
-    score: CLAP_BEATS.flatMap(start => createSequence(9, () => [start + getRandom() * 0.035, createClap(1)])),
+    score: CLAP_BEATS.flatMap((start) =>
+      createSequence(9, () => [start + getRandom() * 0.035, createClap(1)]),
+    ),
   },
   bell: {
     duration: 2.2,
-    score: createSequence(4, index => [index * 0.3, createPartials(index % 2 ? 610 : 690, [1, 1.48, 2.9, 4.3], 5, 1)]),
+    score: createSequence(4, (index) => [
+      index * 0.3,
+      createPartials(index % 2 ? 610 : 690, [1, 1.48, 2.9, 4.3], 5, 1),
+    ]),
   },
   applause: {
     duration: 3.2,
-    score: createSequence(420, index => {
+    score: createSequence(420, (index) => {
       const progress = index / 420;
-      return [progress * 3 + getRandom() * 0.04, createClap(Math.sin(Math.PI * progress ** 0.6) * getRandom())];
+      return [
+        progress * 3 + getRandom() * 0.04,
+        createClap(Math.sin(Math.PI * progress ** 0.6) * getRandom()),
+      ];
     }),
   },
   drumroll: {
     duration: 3,
     score: [
-      ...createSequence(44, index => [index * 0.04, createNoiseBurst(1900, 30, 0.5 + index / 22)]),
+      ...createSequence(44, (index) => [index * 0.04, createNoiseBurst(1900, 30, 0.5 + index / 22)]),
       [1.8, createDrum(90, 6)],
       [1.8, createNoiseBurst(6500, 3.5, 7)],
     ],
@@ -137,12 +150,27 @@ const sounds: Record<string, { duration: number; score: Score }> = {
   fanfare: {
     duration: 2,
     score: [
-      ...[392, 523.3, 659.3].map((frequency, index): Score[number] => [index * 0.17, createBrass(frequency, 0.16)]),
+      ...[392, 523.3, 659.3].map((frequency, index): Score[number] => [
+        index * 0.17,
+        createBrass(frequency, 0.16),
+      ]),
       ...[523.3, 659.3, 784].map((frequency): Score[number] => [0.55, createBrass(frequency, 1.3)]),
     ],
   },
-  correct: { duration: 1.3, score: [[0, createChime(880)], [0.14, createChime(1318.5)]] },
-  wrong: { duration: 1, score: [[0, createBrass(155.6, 0.25)], [0.3, createBrass(116.5, 0.6)]] },
+  correct: {
+    duration: 1.3,
+    score: [
+      [0, createChime(880)],
+      [0.14, createChime(1318.5)],
+    ],
+  },
+  wrong: {
+    duration: 1,
+    score: [
+      [0, createBrass(155.6, 0.25)],
+      [0.3, createBrass(116.5, 0.6)],
+    ],
+  },
   gong: { duration: 3, score: [[0, createPartials(165, [1, 1.013, 1.59, 2.14, 2.65, 3.5, 4.9], 1, 1)]] },
 };
 
@@ -164,5 +192,7 @@ function renderScore(score: Score, duration: number): Float32Array {
 for (const [name, { duration, score }] of Object.entries(sounds)) {
   const input = `-f f32le -ar ${SAMPLE_RATE} -ac 1 -i -`.split(' ');
   const output = ['-af', 'aecho=0.9:0.9:37|71:0.2|0.12', '-b:a', '64k', `assets/sounds/rooms/${name}.mp3`];
-  execFileSync('ffmpeg', ['-y', '-loglevel', 'error', ...input, ...output], { input: renderScore(score, duration) });
+  execFileSync('ffmpeg', ['-y', '-loglevel', 'error', ...input, ...output], {
+    input: renderScore(score, duration),
+  });
 }

@@ -14,14 +14,29 @@ export interface Choreography {
 }
 
 /** Combines a choreography with the entrance, glow and sparkles that all gifts share. */
-export function composeScene({ giftId, seconds, parts, background = [], foreground = [] }: Choreography): Group {
+export function composeScene({
+  giftId,
+  seconds,
+  parts,
+  background = [],
+  foreground = [],
+}: Choreography): Group {
   const art = animateParts(readArt(giftId), {
     glow: { pivot: CENTER, scale: oscillate(100, [95, 125], 0, seconds, 1.2) },
     sparkles: twinkleUntil(seconds),
     ...parts,
   });
-  const entranceBurst = createBurst({ path: PARTICLE_PATHS.diamond, colors: GOLD_COLORS, count: 18, origin: CENTER, start: 0.2 }, 150);
+  const entranceBurst = createBurst(
+    { path: PARTICLE_PATHS.diamond, colors: GOLD_COLORS, count: 18, origin: CENTER, start: 0.2 },
+    150,
+  );
   return {
-    children: [...background, createRipple(CENTER, [152, 152], 0.15), entranceBurst, applyMotion(scaleIn(CENTER, 0), art), ...foreground],
+    children: [
+      ...background,
+      createRipple(CENTER, [152, 152], 0.15),
+      entranceBurst,
+      applyMotion(scaleIn(CENTER, 0), art),
+      ...foreground,
+    ],
   };
 }

@@ -100,7 +100,10 @@ export function parseContours(pathData: string): Contour[] {
     switch (command) {
       case 'm':
         current = readPoint(0);
-        contours.push({ vertices: [{ position: current, incoming: ORIGIN, outgoing: ORIGIN }], isClosed: false });
+        contours.push({
+          vertices: [{ position: current, incoming: ORIGIN, outgoing: ORIGIN }],
+          isClosed: false,
+        });
         break;
       case 'l':
         appendLine(readPoint(0));

@@ -18,5 +18,9 @@ for (const choreography of [...BASIC_GIFTS, ...PREMIUM_GIFTS, ...VIP_GIFTS]) {
   const { giftId, seconds } = choreography;
   const outputPath = path.join(OUTPUT_DIRECTORY, giftId);
   writeFileSync(`${outputPath}.json`, encodeLottie(giftId, seconds, composeScene(choreography)));
-  execFileSync('rsvg-convert', [`--width=${ICON_SIZE}`, `--output=${outputPath}.png`, path.join(ART_DIRECTORY, `${giftId}.svg`)]);
+  execFileSync('rsvg-convert', [
+    `--width=${ICON_SIZE}`,
+    `--output=${outputPath}.png`,
+    path.join(ART_DIRECTORY, `${giftId}.svg`),
+  ]);
 }

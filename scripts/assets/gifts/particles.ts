@@ -39,10 +39,22 @@ export function createBurst(emission: Emission, radius: number): Group {
     return applyMotion(
       {
         easing: 'out',
-        offset: [[start, origin], [end, addPoints(origin, travel)]],
-        scale: [[start, 0], [end, 80 + getSpread(index) * 60]],
-        rotation: [[start, 0], [end, index % 2 ? 180 : -180]],
-        opacity: [[end - 0.4, 100], [end, 0]],
+        offset: [
+          [start, origin],
+          [end, addPoints(origin, travel)],
+        ],
+        scale: [
+          [start, 0],
+          [end, 80 + getSpread(index) * 60],
+        ],
+        rotation: [
+          [start, 0],
+          [end, index % 2 ? 180 : -180],
+        ],
+        opacity: [
+          [end - 0.4, 100],
+          [end, 0],
+        ],
       },
       createParticle(emission, index),
     );
@@ -61,10 +73,21 @@ export function createStream(emission: Emission, travel: Point, width: number, e
     return applyMotion(
       {
         easing: 'linear',
-        offset: [[start, from], [start + lifetime, addPoints(from, addPoints(travel, [sideways / 2, 0]))]],
+        offset: [
+          [start, from],
+          [start + lifetime, addPoints(from, addPoints(travel, [sideways / 2, 0]))],
+        ],
         scale: [[start, 70 + getSpread(index + 1) * 50]],
-        rotation: [[start, index * 50], [start + lifetime, index * 50 + sideways * 2]],
-        opacity: [[start, 0], [start + 0.2, 100], [start + lifetime - 0.4, 100], [start + lifetime, 0]],
+        rotation: [
+          [start, index * 50],
+          [start + lifetime, index * 50 + sideways * 2],
+        ],
+        opacity: [
+          [start, 0],
+          [start + 0.2, 100],
+          [start + lifetime - 0.4, 100],
+          [start + lifetime, 0],
+        ],
       },
       createParticle(emission, index),
     );
@@ -75,7 +98,19 @@ export function createStream(emission: Emission, travel: Point, width: number, e
 /** An outline that expands and fades. */
 export function createRipple(center: Point, radii: Point, start: number): Group {
   return applyMotion(
-    { pivot: center, easing: 'out', scale: [[start, 10], [start + 0.9, 100]], opacity: [[start, 0], [start + 0.1, 90], [start + 0.9, 0]] },
+    {
+      pivot: center,
+      easing: 'out',
+      scale: [
+        [start, 10],
+        [start + 0.9, 100],
+      ],
+      opacity: [
+        [start, 0],
+        [start + 0.1, 90],
+        [start + 0.9, 0],
+      ],
+    },
     { contours: parseContours(describeEllipse(center, ...radii)), stroke: '#FFF1BD', strokeWidth: 2 },
   );
 }
@@ -85,12 +120,25 @@ export function createRays(end: number): Group {
   const rayCount = 14;
   const pathData = Array.from({ length: rayCount }, (_, index) => {
     const angle = (2 * Math.PI * index) / rayCount;
-    const corners = [angle, angle + 0.2].map(radians => addPoints(CENTER, getPolarPoint(156, radians)).map(value => value.toFixed(1)));
+    const corners = [angle, angle + 0.2].map((radians) =>
+      addPoints(CENTER, getPolarPoint(156, radians)).map((value) => value.toFixed(1)),
+    );
     return `M${CENTER.join(' ')}L${corners.flat().join(' ')}z`;
   }).join('');
   const stops = [0.55, 0.22, 0].map((opacity, index) => ({ offset: index / 2, color: '#F3BB45', opacity }));
   return applyMotion(
-    { pivot: CENTER, easing: 'linear', rotation: [[0, 0], [end, 18 * end]], opacity: [[0.1, 0], [0.7, 100]] },
+    {
+      pivot: CENTER,
+      easing: 'linear',
+      rotation: [
+        [0, 0],
+        [end, 18 * end],
+      ],
+      opacity: [
+        [0.1, 0],
+        [0.7, 100],
+      ],
+    },
     { contours: parseContours(pathData), fill: { isRadial: true, start: [0.5, 0.5], end: [1, 0.5], stops } },
   );
 }
@@ -103,7 +151,10 @@ export function createDiamondRing(center: Point, radius: number, end: number): G
       {
         offset: [[0, addPoints(center, getPolarPoint(radius, (2 * Math.PI * index) / count))]],
         rotation: [[0, 90 + (360 * index) / count]],
-        scale: [[0.3 + index / 45, 0], [0.55 + index / 45, index % 2 ? 75 : 125]],
+        scale: [
+          [0.3 + index / 45, 0],
+          [0.55 + index / 45, index % 2 ? 75 : 125],
+        ],
       },
       { contours: parseContours(PARTICLE_PATHS.diamond), fill: index % 2 ? '#8BC4AB' : '#F3BB45' },
     ),
@@ -112,7 +163,24 @@ export function createDiamondRing(center: Point, radius: number, end: number): G
     contours: parseContours(describeEllipse(center, radius + 12)),
     stroke: '#E5C76A',
     strokeWidth: 0.8,
-    trim: { start: [[0, 0]], end: [[0.3, 0], [1.3, 100]] },
+    trim: {
+      start: [[0, 0]],
+      end: [
+        [0.3, 0],
+        [1.3, 100],
+      ],
+    },
   };
-  return applyMotion({ pivot: center, easing: 'linear', rotation: [[0, 0], [end, -9 * end]] }, outline, ...diamonds);
+  return applyMotion(
+    {
+      pivot: center,
+      easing: 'linear',
+      rotation: [
+        [0, 0],
+        [end, -9 * end],
+      ],
+    },
+    outline,
+    ...diamonds,
+  );
 }

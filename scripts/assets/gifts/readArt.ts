@@ -29,13 +29,18 @@ function findReferenced(document: Document, reference: string): Element {
 }
 
 function readGradient(element: Element): Gradient {
-  const stops = [...element.children].map(stop => ({
+  const stops = [...element.children].map((stop) => ({
     offset: readNumber(stop, 'offset'),
     color: stop.getAttribute('stop-color') ?? '#000000',
     opacity: readNumber(stop, 'stop-opacity', 1),
   }));
   if (element.tagName === 'linearGradient') {
-    return { isRadial: false, start: [0, 0], end: [readNumber(element, 'x2', 1), readNumber(element, 'y2')], stops };
+    return {
+      isRadial: false,
+      start: [0, 0],
+      end: [readNumber(element, 'x2', 1), readNumber(element, 'y2')],
+      stops,
+    };
   }
   const start: Point = [readNumber(element, 'cx', 0.5), readNumber(element, 'cy', 0.5)];
   return { isRadial: true, start, end: [start[0] + readNumber(element, 'r', 0.5), start[1]], stops };
@@ -60,7 +65,9 @@ export function describeEllipse([x, y]: Point, radiusX: number, radiusY: number 
 }
 
 function describeRectangle(element: Element): string {
-  const [x, y, width, height, radius] = ['x', 'y', 'width', 'height', 'rx'].map(name => readNumber(element, name));
+  const [x, y, width, height, radius] = ['x', 'y', 'width', 'height', 'rx'].map((name) =>
+    readNumber(element, name),
+  );
   if (radius === 0) {
     return `M${x} ${y}h${width}v${height}h${-width}z`;
   }
@@ -107,8 +114,8 @@ function readContent(document: Document, element: Element): SceneNode {
     return readNode(document, findReferenced(document, element.getAttribute('href') ?? ''));
   }
   if (element.tagName === 'g' || element.tagName === 'svg') {
-    const children = [...element.children].filter(child => child.tagName !== 'defs');
-    return { children: children.map(child => readNode(document, child)) };
+    const children = [...element.children].filter((child) => child.tagName !== 'defs');
+    return { children: children.map((child) => readNode(document, child)) };
   }
   return {
     contours: parseContours(describePath(element)),
@@ -126,7 +133,10 @@ function readNode(document: Document, element: Element): SceneNode {
   if (element.hasAttribute('opacity')) {
     motions.push({ opacity: [[0, readNumber(element, 'opacity') * 100]] });
   }
-  const node = motions.reduceRight<SceneNode>((child, motion) => applyMotion(motion, child), readContent(document, element));
+  const node = motions.reduceRight<SceneNode>(
+    (child, motion) => applyMotion(motion, child),
+    readContent(document, element),
+  );
   const id = element.getAttribute('id');
   return id ? { ...node, id } : node;
 }

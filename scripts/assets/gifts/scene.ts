@@ -64,7 +64,7 @@ function listMembers({ children }: Group): SceneNode[] {
   if (children.length > 1 || isGroup(first)) {
     return children;
   }
-  return first.contours.map(contour => ({ ...first, contours: [contour] }));
+  return first.contours.map((contour) => ({ ...first, contours: [contour] }));
 }
 
 /** Returns node with parts applied to its named groups. A pivot is in the coordinates of the moved node's parent. */
@@ -72,10 +72,13 @@ export function animateParts(node: SceneNode, parts: Record<string, PartMotion |
   if (!isGroup(node)) {
     return node;
   }
-  const group: Group = { ...node, children: node.children.map(child => animateParts(child, parts)) };
+  const group: Group = { ...node, children: node.children.map((child) => animateParts(child, parts)) };
   const motion = group.id === undefined ? undefined : parts[group.id];
   if (typeof motion === 'function') {
-    return { ...group, children: listMembers(group).map((member, index) => applyMotion(motion(index, member), member)) };
+    return {
+      ...group,
+      children: listMembers(group).map((member, index) => applyMotion(motion(index, member), member)),
+    };
   }
   return motion ? applyMotion(motion, group) : group;
 }
