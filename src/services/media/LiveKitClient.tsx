@@ -27,6 +27,8 @@ const ROOM_OPTIONS: RoomOptions = {
     simulcast: true,
     videoEncoding: VideoPresets.h720.encoding,
     videoSimulcastLayers: [LOW_VIDEO_LAYER],
+    // By default a busy encoder shrinks the 720p layer, although the low layer already serves weak links.
+    degradationPreference: 'maintain-resolution',
   },
 };
 

@@ -9,6 +9,7 @@ import { GiftTray } from '../../../components/gifts/GiftTray';
 import { Screen } from '../../../components/ui/Screen';
 import type { Schemas } from '../../../services/api/types';
 import { useMediaState } from '../../../services/media/useMediaSession';
+import { spacing } from '../../../theme/tokens';
 import { SupportersSheet } from '../supporters/SupportersSheet';
 import { AuthorMenu, type AuthorSelection } from './AuthorMenu';
 import { LikeButton } from './LikeButton';
@@ -105,5 +106,6 @@ export function OpenStream({ session }: { session: LiveSession }): ReactElement 
 
 const styles = StyleSheet.create({
   chatArea: { flexShrink: 1 },
-  chat: { flex: 1 },
+  // The margin keeps the widest line clear of the like button.
+  chat: { flex: 1, marginEnd: spacing.md },
 });
