@@ -5,6 +5,7 @@ import { createStyles } from '../../theme/createStyles';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -18,6 +19,8 @@ interface BannerProps {
 /** A notice that stays on the screen while its cause lasts. */
 export function Banner({ icon, title, message, tone = 'warning', action, style }: BannerProps): ReactElement {
   const styles = useStyles();
+  // Every mounted screen shows the offline warning, so announcing warnings would repeat it.
+  useAnnouncement(tone === 'warning' ? undefined : title);
   return (
     <View style={[styles.banner, styles[tone], style]}>
       <Icon name={icon} color={tone} />

@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
+  /** Leave it out for a chip that performs an action and has no selected state. */
   isSelected?: boolean;
   /** Fills an unselected chip, as for phrases and suggestions. */
   tint?: TintName;
@@ -22,7 +23,7 @@ export const CHIP_HIT_SLOP = 4;
 export function Chip({
   label,
   onPress,
-  isSelected = false,
+  isSelected,
   tint,
   icon,
   isDisabled = false,

@@ -34,7 +34,13 @@ export function Dialog({
       onRequestClose={cancel}
     >
       <DirectionView style={styles.backdrop}>
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={cancel}
+          style={styles.dialog}
+        >
           <ScrollView contentContainerStyle={styles.content}>
             <IconDisc icon={icon} tint={isDestructive ? 'clay' : 'green'} size={56} />
             <Text role="heading" variant="title" align="center">

@@ -69,6 +69,7 @@ export function Input({
         {leading}
         <TextInput
           aria-label={label ?? inputProps.placeholder}
+          accessibilityHint={error || hint}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.action}
           keyboardAppearance={isDark ? 'dark' : 'light'}

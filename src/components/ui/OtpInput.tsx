@@ -79,8 +79,7 @@ export function OtpInput({
         autoFocus
         caretHidden
         keyboardType="number-pad"
-        textContentType="oneTimeCode"
-        autoComplete="sms-otp"
+        autoComplete="one-time-code"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </Animated.View>

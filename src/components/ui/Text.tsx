@@ -6,6 +6,7 @@ import type { ColorRole } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { fonts, typography, type FontWeight, type TextVariant } from '../../theme/tokens';
 import { applyBaseDirection } from '../../utils/bidi';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,6 +36,9 @@ export function Text({
   const direction = useDirection();
   const textScale = useTextScale();
   const isNested = useContext(IsNestedTextContext);
+  // On a phone the alert role alone announces nothing.
+  const isAlert = textProps.role === 'alert';
+  useAnnouncement(isAlert && typeof children === 'string' ? children : undefined);
 
   const styles: TextStyle[] = [];
   if (!isNested) {
@@ -63,6 +67,7 @@ export function Text({
   return (
     <IsNestedTextContext value={true}>
       <NativeText
+        aria-live={isAlert ? 'polite' : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         // Android's default strategy can measure Arabic narrower than it draws, which drops the last word.
         textBreakStrategy="simple"
