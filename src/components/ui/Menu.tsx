@@ -100,6 +100,24 @@ export function MenuRow({
   );
 }
 
+interface MenuLinkProps {
+  leading: ReactNode;
+  children: ReactNode;
+  onPress: () => void;
+}
+
+/** A row that opens a screen, for texts that `MenuRow`'s title and subtitle cannot express. */
+export function MenuLink({ leading, children, onPress }: MenuLinkProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {leading}
+      <View style={styles.texts}>{children}</View>
+      <Icon name="chevron-right" size={22} color="textTertiary" />
+    </Touchable>
+  );
+}
+
 const useStyles = createStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',

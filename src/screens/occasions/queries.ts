@@ -20,7 +20,7 @@ import type { Occasion, OccasionType } from './occasion';
 type OccasionInput = Schemas['OccasionInput'];
 
 /** Every query that can show an occasion. */
-export const OCCASION_QUERIES: readonly QuerySelector[] = [
+const OCCASION_QUERIES: readonly QuerySelector[] = [
   '/home',
   '/occasions',
   '/occasions/{id}',

@@ -1,19 +1,15 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar } from '../../components/ui/Avatar';
 import { Banner } from '../../components/ui/Banner';
-import { Icon } from '../../components/ui/Icon';
 import { IconDisc } from '../../components/ui/IconDisc';
 import { MemberName } from '../../components/ui/MemberName';
-import { MenuGroup } from '../../components/ui/Menu';
+import { MenuGroup, MenuLink } from '../../components/ui/Menu';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
 import { openTarget } from '../../navigation/links';
 import type { Schemas } from '../../services/api/types';
-import { createStyles } from '../../theme/createStyles';
 import { formatFullDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { formatNodeTitle } from '../tree/nodeNames';
@@ -68,49 +64,38 @@ export function SearchResults({ results, isFiltered, onSelectType }: SearchResul
 }
 
 function ResultRow({ result, type }: { result: SearchResult; type: SearchType }): ReactElement {
-  const styles = useStyles();
   const { member, date, kind } = result;
   const level = TREE_LEVELS.find((candidate) => candidate === kind);
   const title = level ? formatNodeTitle({ name: result.title, level }) : result.title;
   const details = joinDetails([date && formatFullDate(date), result.subtitle]);
   const isCondolence = kind === 'condolence';
   return (
-    <Touchable onPress={() => openTarget(result)} style={styles.row}>
-      {member ? (
-        <Avatar member={member} size={44} />
-      ) : (
-        <IconDisc
-          icon={isCondolence ? 'mosque-outline' : type.icon}
-          tint={isCondolence ? 'slate' : type.tint}
-          size={44}
-        />
-      )}
-      <View style={styles.texts}>
-        {member ? (
-          <MemberName member={member} variant="body" />
+    <MenuLink
+      leading={
+        member ? (
+          <Avatar member={member} size={44} />
         ) : (
-          <Text weight="bold" numberOfLines={2}>
-            {title}
-          </Text>
-        )}
-        {!!details && (
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
-            {details}
-          </Text>
-        )}
-      </View>
-      <Icon name="chevron-right" size={22} color="textTertiary" />
-    </Touchable>
+          <IconDisc
+            icon={isCondolence ? 'mosque-outline' : type.icon}
+            tint={isCondolence ? 'slate' : type.tint}
+            size={44}
+          />
+        )
+      }
+      onPress={() => openTarget(result)}
+    >
+      {member ? (
+        <MemberName member={member} variant="body" />
+      ) : (
+        <Text weight="bold" numberOfLines={2}>
+          {title}
+        </Text>
+      )}
+      {!!details && (
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          {details}
+        </Text>
+      )}
+    </MenuLink>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
-}));

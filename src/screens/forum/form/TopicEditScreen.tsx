@@ -7,7 +7,7 @@ import { showSubmitError } from '../../../components/form/showErrors';
 import { useDiscardConfirmation } from '../../../components/form/useDiscardConfirmation';
 import { Button } from '../../../components/ui/Button';
 import { FormScreen } from '../../../components/ui/FormScreen';
-import { QueryPlaceholder } from '../../../components/ui/QueryView';
+import { PlaceholderScreen } from '../../../components/ui/PlaceholderScreen';
 import { StackHeader } from '../../../components/ui/StackHeader';
 import type { ScreenProps } from '../../../navigation/types';
 import { useIsOnline } from '../../../utils/useIsOnline';
@@ -22,9 +22,7 @@ export function TopicEditScreen({ route }: ScreenProps<'TopicEdit'>): ReactEleme
   return query.data ? (
     <TopicEditor topic={query.data} />
   ) : (
-    <FormScreen header={<StackHeader title={t('form.editTitle')} />}>
-      <QueryPlaceholder query={query} />
-    </FormScreen>
+    <PlaceholderScreen query={query} title={t('form.editTitle')} />
   );
 }
 

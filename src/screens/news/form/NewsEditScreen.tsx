@@ -4,10 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '../../../components/form/useDiscardConfirmation';
-import { QueryPlaceholder } from '../../../components/ui/QueryView';
-import { Screen } from '../../../components/ui/Screen';
-import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { StackHeader } from '../../../components/ui/StackHeader';
+import { PlaceholderScreen } from '../../../components/ui/PlaceholderScreen';
 import { showToast } from '../../../components/ui/overlays';
 import type { ScreenProps } from '../../../navigation/types';
 import type { NewsItem } from '../news';
@@ -21,13 +18,7 @@ export function NewsEditScreen({ route }: ScreenProps<'NewsEdit'>): ReactElement
   if (query.data) {
     return <NewsEditor item={query.data} />;
   }
-  return (
-    <Screen header={<StackHeader title={t('form.editTitle')} />}>
-      <ScrollContent>
-        <QueryPlaceholder query={query} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} title={t('form.editTitle')} />;
 }
 
 function NewsEditor({ item }: { item: NewsItem }): ReactElement {

@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '../../../components/form/useDiscardConfirmation';
-import { QueryPlaceholder } from '../../../components/ui/QueryView';
-import { Screen } from '../../../components/ui/Screen';
-import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { StackHeader } from '../../../components/ui/StackHeader';
+import { PlaceholderScreen } from '../../../components/ui/PlaceholderScreen';
 import { showToast } from '../../../components/ui/overlays';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Occasion } from '../occasion';
@@ -19,13 +16,7 @@ export function OccasionEditScreen({ route }: ScreenProps<'OccasionEdit'>): Reac
   if (query.data) {
     return <OccasionEditor occasion={query.data} />;
   }
-  return (
-    <Screen header={<StackHeader title={t('form.editTitle')} />}>
-      <ScrollContent>
-        <QueryPlaceholder query={query} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} title={t('form.editTitle')} />;
 }
 
 function OccasionEditor({ occasion }: { occasion: Occasion }): ReactElement {

@@ -10,9 +10,8 @@ import { FormInput } from '../../../components/ui/FormInput';
 import { FormScreen } from '../../../components/ui/FormScreen';
 import { MenuGroup, MenuRow } from '../../../components/ui/Menu';
 import { showToast } from '../../../components/ui/overlays';
-import { QueryPlaceholder, getAvailableData } from '../../../components/ui/QueryView';
-import { Screen } from '../../../components/ui/Screen';
-import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { PlaceholderScreen } from '../../../components/ui/PlaceholderScreen';
+import { getAvailableData } from '../../../components/ui/QueryView';
 import { StackHeader } from '../../../components/ui/StackHeader';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Schemas } from '../../../services/api/types';
@@ -40,13 +39,7 @@ export function NodeFormScreen({ route }: ScreenProps<'TreeNodeForm'>): ReactEle
   if (detail) {
     return <NodeForm detail={detail} kind={route.params.kind} />;
   }
-  return (
-    <Screen header={<StackHeader />}>
-      <ScrollContent>
-        <QueryPlaceholder query={query} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} />;
 }
 
 function NodeForm({
