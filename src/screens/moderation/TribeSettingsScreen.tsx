@@ -11,7 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { FormInput } from '../../components/ui/FormInput';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { showToast } from '../../components/ui/overlays';
-import { QueryPlaceholder } from '../../components/ui/QueryView';
+import { PlaceholderScreen } from '../../components/ui/PlaceholderScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import type { Schemas } from '../../services/api/types';
 import { useTribe } from '../../services/api/useTribe';
@@ -100,9 +100,7 @@ export function TribeSettingsScreen(): ReactElement {
       {tribe.data ? (
         <TribeForm {...tribe.data} />
       ) : (
-        <FormScreen header={<StackHeader title={t('tribe.title')} />}>
-          <QueryPlaceholder query={tribe} />
-        </FormScreen>
+        <PlaceholderScreen query={tribe} title={t('tribe.title')} />
       )}
     </AdminGate>
   );
