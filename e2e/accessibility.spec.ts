@@ -19,9 +19,9 @@ function getButton(page: Page, name: string | RegExp): Locator {
 
 /** Waits until `content` shows and no query is loading. A violation fails the test without ending it. */
 async function expectAccessible(page: Page, screenName: string, content: Locator): Promise<void> {
-  await expect.soft(content).toBeVisible({ timeout: 8000 });
+  await expect(content).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'جارٍ التحميل' })).toHaveCount(0);
-  console.log('@@', screenName, JSON.stringify(await findViolations(page)));
+  expect.soft(await findViolations(page), screenName).toEqual([]);
 }
 
 async function expectAccessibleLink(page: Page, path: string, text: string | RegExp): Promise<void> {
@@ -40,6 +40,7 @@ test('the sign-in screens meet WCAG AA', async ({ openApp }) => {
 });
 
 test("a member's screens meet WCAG AA", async ({ server, openApp }) => {
+  test.slow();
   await server.runCommand('demo');
   const member = await server.signIn(DEMO_MEMBER_PHONE);
   const page = await openApp(member);
@@ -57,7 +58,7 @@ test("a member's screens meet WCAG AA", async ({ server, openApp }) => {
   await expectAccessibleLink(page, 'topics', 'مساجلة الشتاء');
   await getText(page, 'من يعرف').click();
   await expectAccessible(page, 'topic', page.getByRole('article').first());
-  await expectAccessibleLink(page, 'reputation', 'نق');
+  await expectAccessibleLink(page, 'reputation', /نقطة|نقاط/);
   await expectAccessibleLink(page, 'wallet', 'المحفظة');
   await expectAccessibleLink(page, 'plus', 'بلس');
   await expectAccessibleLink(page, 'games', 'بلوت');

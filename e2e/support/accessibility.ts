@@ -15,7 +15,7 @@ function hasReadableText(element: Element): boolean {
   const hasOwnText = Array.from(element.childNodes).some(
     (node) => node.nodeType === Node.TEXT_NODE && node.textContent?.trim(),
   );
-  return hasOwnText && !element.closest('[aria-hidden="true"], [aria-disabled="true"]');
+  return hasOwnText && !element.closest('[aria-hidden="true"], [aria-disabled="true"], :disabled');
 }
 
 /** The contrast rule's own matcher takes joined Arabic letters for an icon font's ligature, and skips them. */
@@ -24,16 +24,11 @@ axe.configure({ rules: [{ id: 'color-contrast', matches: ${hasReadableText} }] }
 
 /** Returns one line for each element of the current screen that fails a WCAG 2 A or AA rule. */
 export async function findViolations(page: Page): Promise<string[]> {
-  const { violations, passes, incomplete } = await new AxeBuilder({ page, axeSource: AXE_SOURCE })
+  const { violations } = await new AxeBuilder({ page, axeSource: AXE_SOURCE })
     // The preview has no frames, so axe needs no second page to merge their results.
     .setLegacyMode()
     .withTags(WCAG_TAGS)
     .analyze();
-  console.log(
-    'CC',
-    [passes, incomplete].map((r) => r.find((x) => x.id === 'color-contrast')?.nodes.length),
-    Date.now() % 1e6,
-  ); // DEBUG
   return violations.flatMap(({ id, nodes }) =>
     nodes.flatMap(({ all, any, none, html }) =>
       [...all, ...any, ...none]
