@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import type { Mutation } from '../../services/api/mutations';
 import { createTextSchema } from '../../utils/text';
 import { useIsOnline } from '../../utils/useIsOnline';
 import { Button } from '../ui/Button';
@@ -14,10 +13,13 @@ import { showSubmitError } from './showErrors';
 
 const MAX_REASON_LENGTH = 300;
 
-type Rejection = { reason: string };
+interface RejectionMutation {
+  mutate: (rejection: { reason: string }, options: { onError: (error: Error) => void }) => void;
+  isPending: boolean;
+}
 
 interface RejectionSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'title' | 'subtitle'> {
-  mutation: Pick<Mutation<unknown, Rejection>, 'mutate' | 'isPending'>;
+  mutation: RejectionMutation;
   confirmLabel: string;
   reasonLabel: string;
   reasonHint: string;
