@@ -1,50 +1,76 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures';
-import { dragCard, getOwnCards, getRoundSummary, playHandUntil } from './support/hand';
+import { expect, test as base } from './support/fixtures';
+import {
+  dragCard,
+  findLayOff,
+  getOwnCards,
+  getRoundSummary,
+  getTableMelds,
+  playHandUntil,
+} from './support/hand';
 import { getButton } from './support/tables';
 
-test.use({ freshServer: true });
+const test = base.extend<{ table: Page }>({
+  /** The screen of a member who plays Hand against three bots. */
+  table: async ({ server, openApp }, provide) => {
+    const member = await server.createMember();
+    const body = { game: 'hand', startsWithBots: true } as const;
+    const { id } = await member.api.request('post', '/tables', { body });
+    const page = await openApp(member, { path: `tables/${id}` });
+    await expect(page.getByText('الجولة 1 من 5')).toBeVisible();
+    await provide(page);
+  },
+});
 
-const TABLE_WITH_BOTS = { body: { game: 'hand', startsWithBots: true } } as const;
+test.use({ freshServer: true });
+test.describe.configure({ timeout: 300_000 });
 
 function getCardNames(page: Page): Promise<(string | null)[]> {
   return getOwnCards(page).evaluateAll((cards) => cards.map((card) => card.getAttribute('aria-label')));
 }
 
-test('a whole Hand round is played through the screens', async ({ server, openApp }) => {
-  test.setTimeout(300_000);
-  const member = await server.createMember();
-  const { id } = await member.api.request('post', '/tables', TABLE_WITH_BOTS);
-  const page = await openApp(member, { path: `tables/${id}` });
-  await expect(page.getByText('الجولة 1 من 5')).toBeVisible();
-
-  await playHandUntil(server, page, getRoundSummary(page));
+test('a whole Hand round is played through the screens', async ({ server, table }) => {
+  await playHandUntil(server, table, getRoundSummary(table));
 
   await server.advanceClock(7);
-  await expect(page.getByText('الجولة 2 من 5')).toBeVisible();
-  await getButton(page, 'النشرة').click();
-  await expect(page.getByText('جولة 1', { exact: true })).toBeVisible();
+  await expect(table.getByText('الجولة 2 من 5')).toBeVisible();
+  await getButton(table, 'النشرة').click();
+  await expect(table.getByText('جولة 1', { exact: true })).toBeVisible();
 });
 
-test('dragging a card rearranges the hand', async ({ server, openApp }) => {
-  const member = await server.createMember();
-  const { id } = await member.api.request('post', '/tables', TABLE_WITH_BOTS);
-  const page = await openApp(member, { path: `tables/${id}` });
-  await expect(getOwnCards(page).first()).toBeVisible();
-  const [firstName, ...otherNames] = await getCardNames(page);
+test('dragging a card rearranges the hand', async ({ table }) => {
+  const [firstName, ...otherNames] = await getCardNames(table);
 
-  await dragCard(getOwnCards(page).first(), getOwnCards(page).last());
+  await dragCard(getOwnCards(table).first(), getOwnCards(table).last());
 
-  await expect.poll(() => getCardNames(page)).toEqual([...otherNames, firstName]);
+  await expect.poll(() => getCardNames(table)).toEqual([...otherNames, firstName]);
 });
 
-test('dragging a card to the discard pile discards it', async ({ server, openApp }) => {
-  const member = await server.createMember();
-  const { id } = await member.api.request('post', '/tables', TABLE_WITH_BOTS);
-  const page = await openApp(member, { path: `tables/${id}` });
-  await playHandUntil(server, page, getOwnCards(page).nth(14));
+test('dragging a card to the discard pile discards it', async ({ server, table }) => {
+  await playHandUntil(server, table, getOwnCards(table).nth(14));
 
-  await dragCard(getOwnCards(page).last(), page.getByText('النار', { exact: true }));
+  await dragCard(getOwnCards(table).last(), table.getByText('النار', { exact: true }));
 
-  await expect(getOwnCards(page)).toHaveCount(14);
+  await expect(getOwnCards(table)).toHaveCount(14);
+});
+
+test('dragging a group to the table opens', async ({ server, table }) => {
+  await playHandUntil(server, table, getButton(table, 'نزول'));
+  await getButton(table, 'رتّب ورقي').click();
+
+  await dragCard(getOwnCards(table).first(), getTableMelds(table));
+
+  await expect(getTableMelds(table).getByText('أنت')).toBeVisible();
+});
+
+test('dragging a card to a table meld lays it off', async ({ server, table }) => {
+  await playHandUntil(server, table, table.getByText('ركّب، أو ارمِ ورقة'));
+  const { card, meld } = await findLayOff(table);
+  const textBefore = (await getTableMelds(table).textContent()) ?? '';
+
+  await dragCard(card, meld);
+  // A joker may fit both ends of a run.
+  await table.addLocatorHandler(getButton(table, 'بعد أكبر ورقة'), (choice) => choice.click());
+
+  await expect(getTableMelds(table)).not.toHaveText(textBefore);
 });

@@ -17,8 +17,10 @@ test('a Hand match', async ({ server, openApp }) => {
   await capture(page, 'hand-selection');
   await playHandUntil(server, page, getButton(page, 'نزول'));
   await captureVariants(page, 'hand-opening');
+  await playHandUntil(server, page, page.getByRole('button', { name: /^مجموعة/ }).nth(6));
+  await captureVariants(page, 'hand-melds');
   await playHandUntil(server, page, getRoundSummary(page));
-  await capture(page, 'hand-round-result');
+  await captureVariants(page, 'hand-round-result');
 
   await skipToMatchEnd(server, member);
   await expect(getButton(page, 'مباراة ثانية')).toBeVisible();

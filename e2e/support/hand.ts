@@ -13,6 +13,10 @@ export function getOwnCards(page: Page): Locator {
   return page.getByRole('group', { name: 'ورقك' }).getByRole('button');
 }
 
+export function getTableMelds(page: Page): Locator {
+  return page.getByRole('group', { name: 'المجموعات النازلة' });
+}
+
 export function getRoundSummary(page: Page): Locator {
   return page.getByRole('region', { name: 'نتيجة الجولة' });
 }
@@ -37,6 +41,21 @@ async function pressIfEnabled(page: Page, name: string | RegExp): Promise<boolea
   return isEnabled;
 }
 
+/** Selects each card in turn until a table meld lights up, and returns that card and that meld. */
+export async function findLayOff(page: Page): Promise<{ card: Locator; meld: Locator }> {
+  const meld = getTableMelds(page).getByRole('button', { disabled: false }).first();
+  await pressIfEnabled(page, 'إلغاء الاختيار');
+  for (const card of await getOwnCards(page).all()) {
+    await selectCard(card);
+    await expect(getButton(page, 'ارمِ الورقة')).toBeVisible();
+    if (await meld.isVisible()) {
+      return { card, meld };
+    }
+    await getButton(page, 'إلغاء الاختيار').click();
+  }
+  throw new Error('no card of the hand fits a table meld');
+}
+
 /** Makes the player's next move: takes or draws a card, melds if the sorted hand allows it, or discards. */
 async function playMove(page: Page): Promise<void> {
   for (const name of ['نزول', /^خذ من النار/, 'اسحب من الكومة', 'ارمِ الورقة']) {
@@ -51,7 +70,7 @@ async function playMove(page: Page): Promise<void> {
   }
 }
 
-/** Plays through the screen until `goal` appears. The clock skips the bots' pauses. */
+/** Plays through the screen until `goal` appears, with rematches if need be. The clock skips the bots' pauses. */
 export async function playHandUntil(server: DevServer, page: Page, goal: Locator): Promise<void> {
   await expect(async () => {
     if (await goal.isVisible()) {
@@ -59,7 +78,7 @@ export async function playHandUntil(server: DevServer, page: Page, goal: Locator
     }
     if (await page.getByText('دورك', { exact: true }).isVisible()) {
       await playMove(page);
-    } else {
+    } else if (!(await pressIfEnabled(page, 'مباراة ثانية'))) {
       await server.advanceClock(1);
     }
     expect(await goal.isVisible()).toBe(true);

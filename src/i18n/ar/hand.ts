@@ -15,6 +15,7 @@ export default {
   opened: 'نازل {{value}}',
   notOpened: 'ما نزل',
   emptyTable: 'ما أحد نزل للحين\nأول نزول من {{value}}',
+  tableMelds: 'المجموعات النازلة',
   tableMeld: 'مجموعة: {{cards}}',
   groups: { set: 'متشابهة {{value}}', run: 'سيري {{value}}' },
   piles: {

@@ -11,6 +11,7 @@ export default {
   opened: 'Down {{value}}',
   notOpened: 'Not down',
   emptyTable: 'Nobody is down yet\nThe first opening needs {{value}}',
+  tableMelds: 'Melds on the table',
   tableMeld: 'Meld: {{cards}}',
   groups: { set: 'Set {{value}}', run: 'Run {{value}}' },
   piles: {

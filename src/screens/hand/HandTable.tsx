@@ -45,6 +45,8 @@ function HandMatch({ view }: { view: HandView }): ReactElement {
   const activeCard = draggedCard ?? (selectedCards.length === 1 ? selectedCards[0] : undefined);
   const result = view.phase === 'roundOver' ? view.sheet.at(-1) : undefined;
   const isPlaying = table.status === 'playing';
+  // A short screen needs the rack's space for the round's result.
+  const isRackVisible = isPlaying && !(result && isCompact);
 
   useEffectOnChange('deal', arrangement.dealKey);
   useEffectOnChange('call', view.melds.length || null);
@@ -85,7 +87,7 @@ function HandMatch({ view }: { view: HandView }): ReactElement {
     }
   }
 
-  const boardProps = { view, actions, dropTargets, activeCard };
+  const boardProps = { view, actions, dropTargets, activeCard, isCompact };
   return (
     <TableFrame
       title={
@@ -111,13 +113,13 @@ function HandMatch({ view }: { view: HandView }): ReactElement {
     >
       {isPlaying && <Opponents view={view} isCompact={isCompact} />}
       <Felt cornerRadius={30} style={styles.felt}>
-        <View style={StyleSheet.absoluteFill}>
-          <TableMelds {...boardProps} isCompact={isCompact} />
+        <View style={[StyleSheet.absoluteFill, isCompact && styles.compactBoard]}>
+          <TableMelds {...boardProps} />
           <Piles {...boardProps} arrangement={arrangement} cardWidth={cardWidth} />
           {result && <RoundSummary view={view} result={result} />}
         </View>
       </Felt>
-      {isPlaying && (
+      {isRackVisible && (
         <>
           {!result && <MeldPanel view={view} arrangement={arrangement} actions={actions} />}
           <Rack
@@ -134,5 +136,6 @@ function HandMatch({ view }: { view: HandView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  compactBoard: { flexDirection: 'row' },
   felt: { flex: 1, marginHorizontal: spacing.sm, marginTop: spacing.xs },
 });

@@ -26,20 +26,20 @@ export function Opponents({ view, isCompact }: { view: HandView; isCompact: bool
         const seat = state.table.seats[index];
         const { cardCount = 0, openingValue = 0 } = view.players[index] ?? {};
         return (
-          <View key={index} style={[styles.seat, state.turn?.seat === index && styles.acting]}>
+          <DirectionView key={index} style={[styles.seat, state.turn?.seat === index && styles.acting]}>
+            {seat && <SeatAvatar seat={seat} size={isCompact ? 26 : 36} />}
             <View style={styles.texts}>
-              <TableText weight="bold" align="center">
-                {getSeatName(index)}
-              </TableText>
-              <TableText variant="micro" color="textSecondary" align="center">
+              <TableText weight="bold">{getSeatName(index)}</TableText>
+              <TableText variant="micro" color="textSecondary">
                 {t('cardCount', { count: cardCount })}
               </TableText>
-              <TableText variant="micro" color={openingValue ? 'action' : 'textSecondary'} align="center">
-                {openingValue ? t('opened', { value: openingValue }) : t('notOpened')}
-              </TableText>
+              {!isCompact && (
+                <TableText variant="micro" color={openingValue ? 'action' : 'textSecondary'}>
+                  {openingValue ? t('opened', { value: openingValue }) : t('notOpened')}
+                </TableText>
+              )}
             </View>
-            {seat && <SeatAvatar seat={seat} size={isCompact ? 26 : 36} />}
-          </View>
+          </DirectionView>
         );
       })}
       {phrase && (
@@ -65,10 +65,10 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingVertical: spacing.xs,
-    paddingStart: spacing.xxs,
-    paddingEnd: spacing.sm,
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.xxs,
     borderRadius: radii.row,
     borderWidth: 1,
     borderColor: colors.divider,

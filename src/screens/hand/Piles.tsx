@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { createStyles } from '../../theme/createStyles';
+import { formatNumber } from '../../utils/numbers';
 import { CARD_ASPECT_RATIO, useCardName } from '../games/cards/cardCodes';
 import { PlayingCard } from '../games/cards/PlayingCard';
 import { tablePalette } from '../games/palette';
-import { TableText } from '../games/table/TableLabel';
+import { TableLabel, TableText } from '../games/table/TableLabel';
 import { getFace } from './arrangement';
 import type { HandView } from './types';
 import type { Arrangement } from './useArrangement';
@@ -22,6 +23,8 @@ interface PilesProps {
   /** The card that is selected or dragged. */
   activeCard?: string;
   cardWidth: number;
+  /** Stands beside the melds instead of below them, without captions. */
+  isCompact: boolean;
 }
 
 /** The stock and the discard pile. Each lights up while it can be used. */
@@ -32,6 +35,7 @@ export function Piles({
   dropTargets,
   activeCard,
   cardWidth,
+  isCompact,
 }: PilesProps): ReactElement {
   const { t } = useTranslation('hand');
   const styles = useStyles();
@@ -54,13 +58,19 @@ export function Piles({
   const { label, onPress } = getDiscardPileAction();
 
   return (
-    <View ref={dropTargets.register('piles')} collapsable={false} style={styles.row}>
-      <View style={styles.caption}>
-        <TableText variant="bodySmall" weight="bold" color="onHero">
-          {t('piles.stock')}
-        </TableText>
-        <TableText color="onHero">{t('cardCount', { count: view.stockCount })}</TableText>
-      </View>
+    <View
+      ref={dropTargets.register('piles')}
+      collapsable={false}
+      style={[styles.row, isCompact && styles.compactRow]}
+    >
+      {!isCompact && (
+        <View style={styles.caption}>
+          <TableText variant="bodySmall" weight="bold" color="onHero">
+            {t('piles.stock')}
+          </TableText>
+          <TableText color="onHero">{t('cardCount', { count: view.stockCount })}</TableText>
+        </View>
+      )}
       <Touchable
         aria-label={t('piles.draw')}
         disabled={!actions.canDraw}
@@ -69,6 +79,7 @@ export function Piles({
       >
         <PlayingCard card={null} width={cardWidth} style={styles.lowerCard} />
         <PlayingCard card={null} width={cardWidth} />
+        {isCompact && <TableLabel label={formatNumber(view.stockCount)} style={styles.stockCount} />}
       </Touchable>
       <Touchable
         aria-label={label}
@@ -84,12 +95,14 @@ export function Piles({
           </View>
         )}
       </Touchable>
-      <View style={[styles.caption, styles.discardCaption]}>
-        <Icon name="fire" size={18} color="goldAccent" />
-        <TableText variant="bodySmall" weight="bold" color="onHero">
-          {t('piles.discardPile')}
-        </TableText>
-      </View>
+      {!isCompact && (
+        <View style={[styles.caption, styles.discardCaption]}>
+          <Icon name="fire" size={18} color="goldAccent" />
+          <TableText variant="bodySmall" weight="bold" color="onHero">
+            {t('piles.discardPile')}
+          </TableText>
+        </View>
+      )}
     </View>
   );
 }
@@ -104,6 +117,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderTopColor: tablePalette.stitch,
     backgroundColor: tablePalette.dimmed,
   },
+  compactRow: { gap: 0, borderTopWidth: 0 },
+  stockCount: { position: 'absolute', bottom: 0, alignSelf: 'center' },
   caption: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   discardCaption: { flexDirection: 'row', gap: spacing.xxs },
   pile: { padding: 3, borderRadius: radii.tag },

@@ -8,10 +8,10 @@ import { listCards, type Group } from './arrangement';
 import { RackCard } from './RackCard';
 import {
   getOrderAfterDrop,
+  getRowCount,
   getRowHeight,
   LABEL_HEIGHT,
   layOutRack,
-  ROW_COUNT,
   type Slot,
 } from './rackLayout';
 import type { Point } from './types';
@@ -29,7 +29,7 @@ interface RackProps {
   onDropOnTable: (card: string, pointer: Point) => void;
 }
 
-/** The player's cards in two rows, with a label on each group that forms a meld. */
+/** The player's cards in one or two rows, with a label on each group that forms a meld. */
 export function Rack({ arrangement, cardWidth, onDragChange, onDropOnTable }: RackProps): ReactElement {
   const { t } = useTranslation('hand');
   const { cards, groups, selectedCards } = arrangement;
@@ -50,7 +50,7 @@ export function Rack({ arrangement, cardWidth, onDragChange, onDropOnTable }: Ra
       <View
         role="group"
         aria-label={t('ownCards')}
-        style={{ width, height: ROW_COUNT * getRowHeight(cardWidth) }}
+        style={{ width, height: getRowCount(cards.length) * getRowHeight(cardWidth) }}
       >
         {groups.map((group) => (
           <GroupLabel key={group.cards[0]} group={group} slots={slots} cardWidth={cardWidth} />

@@ -50,6 +50,7 @@ export function RackCard({
   const left = useSharedValue(origin.x);
   const top = useSharedValue(origin.y);
   const elevation = useSharedValue(0);
+  const grabOffset = useSharedValue<Point>({ x: 0, y: 0 });
 
   useEffect(() => {
     if (!isDragging) {
@@ -74,6 +75,11 @@ export function RackCard({
 
   const dragGesture = usePanGesture({
     minDistance: spacing.sm,
+    // The gesture's own translation starts at activation, which would leave the card behind a fast finger.
+    onBegin: (event) => {
+      'worklet';
+      grabOffset.set({ x: event.absoluteX - x, y: event.absoluteY - y });
+    },
     onActivate: () => {
       'worklet';
       elevation.set(1);
@@ -81,8 +87,8 @@ export function RackCard({
     },
     onUpdate: (event) => {
       'worklet';
-      left.set(x + event.translationX);
-      top.set(y + event.translationY);
+      left.set(event.absoluteX - grabOffset.get().x);
+      top.set(event.absoluteY - grabOffset.get().y);
     },
     onDeactivate: (event) => {
       'worklet';

@@ -65,13 +65,25 @@ export function TableMelds({
   }
 
   return (
-    <View ref={dropTargets.register('melds')} collapsable={false} style={styles.area}>
+    <View
+      role="group"
+      aria-label={t('tableMelds')}
+      ref={dropTargets.register('melds')}
+      collapsable={false}
+      style={styles.area}
+    >
       <ScrollView contentContainerStyle={styles.content} persistentScrollbar>
         {seats.map((seat) => (
-          <View key={seat} style={styles.row}>
-            <View style={styles.owner}>
-              <TableLabel label={getSeatName(seat)} tone={seat === view.seat ? 'action' : 'dark'} />
-            </View>
+          <View key={seat} style={[styles.row, isCompact && styles.compactRow]}>
+            {isCompact ? (
+              <TableText variant="micro" color="onHero">
+                {getSeatName(seat)}
+              </TableText>
+            ) : (
+              <View style={styles.owner}>
+                <TableLabel label={getSeatName(seat)} tone={seat === view.seat ? 'action' : 'dark'} />
+              </View>
+            )}
             <View style={styles.melds}>
               {view.melds.map((meld, meldIndex) => meld.seat === seat && renderMeld(meld.cards, meldIndex))}
             </View>
@@ -91,8 +103,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   area: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxs, padding: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  owner: { width: 58, alignItems: 'center' },
-  melds: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
+  compactRow: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
+  owner: { width: 70, alignItems: 'center' },
+  melds: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
   meld: { padding: spacing.xxs, borderRadius: radii.tag },
   target: { backgroundColor: colors.goldAccent, boxShadow: tablePalette.highlightShadow },
 }));

@@ -51,17 +51,17 @@ test('sorting puts melds first and jokers last', () => {
 });
 
 test('a group is never divided between the rows', () => {
-  const cards = parseCards('2S 3H 5D 6D JK 9C');
+  const cards = parseCards('2S 3H 4C 5D 6D JK 9C JS QH');
 
   const slots = layOutRack(cards, findGroups(cards, options), size);
 
-  expect(new Set(slots.slice(2, 5).map((slot) => slot.y)).size).toBe(1);
+  expect(new Set(slots.slice(3, 6).map((slot) => slot.y)).size).toBe(1);
 });
 
 test('a card dropped at the end of the lower row becomes the last', () => {
-  const slots = layOutRack(parseCards('2S 3H 9C KD'), [], size);
+  const slots = layOutRack(parseCards('2S 3H 4C 5S 6H 7C 8S 9C KD'), [], size);
 
   const order = getOrderAfterDrop(slots, { card: '2S:0', x: size.width, y: 110 }, size.cardWidth);
 
-  expect(order).toEqual(parseCards('3H 9C KD 2S'));
+  expect(order).toEqual(parseCards('3H 4C 5S 6H 7C 8S 9C KD 2S'));
 });

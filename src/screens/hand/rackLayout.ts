@@ -4,8 +4,8 @@ import type { Point } from './types';
 
 /** The strip above each row that holds the groups' labels. */
 export const LABEL_HEIGHT = 24;
-export const ROW_COUNT = 2;
 const GROUP_GAP = 8;
+const MAX_SINGLE_ROW_LENGTH = 8;
 /** The most of a card that its neighbour leaves uncovered. */
 const MAX_STEP_RATIO = 0.86;
 
@@ -22,10 +22,18 @@ export function getRowHeight(cardWidth: number): number {
   return LABEL_HEIGHT + cardWidth * CARD_ASPECT_RATIO;
 }
 
+/** A short hand takes one row, which leaves more of the screen to the melds. */
+export function getRowCount(cardCount: number): number {
+  return cardCount > MAX_SINGLE_ROW_LENGTH ? 2 : 1;
+}
+
 /** Splits `cards` as evenly as it can without dividing a group. */
 function splitRows(cards: readonly string[], groups: readonly Group[]): string[][] {
+  if (getRowCount(cards.length) === 1) {
+    return [[...cards]];
+  }
   const innerCards = groups.flatMap((group) => group.cards.slice(1));
-  const getImbalance = (index: number): number => Math.abs(index - cards.length / ROW_COUNT);
+  const getImbalance = (index: number): number => Math.abs(index - cards.length / 2);
   const splitIndex = cards.reduce(
     (best, card, index) =>
       !innerCards.includes(card) && getImbalance(index) < getImbalance(best) ? index : best,
@@ -57,7 +65,8 @@ export function layOutRack(cards: readonly string[], groups: readonly Group[], s
 /** Returns the order of the cards after one is dropped with its top left corner at `dropped`. */
 export function getOrderAfterDrop(slots: readonly Slot[], dropped: Slot, cardWidth: number): string[] {
   const rowHeight = getRowHeight(cardWidth);
-  const y = LABEL_HEIGHT + (dropped.y > LABEL_HEIGHT + rowHeight / 2 ? rowHeight : 0);
+  const isInLowerRow = getRowCount(slots.length) > 1 && dropped.y > LABEL_HEIGHT + rowHeight / 2;
+  const y = LABEL_HEIGHT + (isInLowerRow ? rowHeight : 0);
   return slots
     .map((slot) => (slot.card === dropped.card ? { ...dropped, y } : slot))
     .sort((a, b) => a.y - b.y || a.x - b.x)
