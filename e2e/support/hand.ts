@@ -41,21 +41,6 @@ async function pressIfEnabled(page: Page, name: string | RegExp): Promise<boolea
   return isEnabled;
 }
 
-/** Selects each card in turn until a table meld lights up, and returns that card and that meld. */
-export async function findLayOff(page: Page): Promise<{ card: Locator; meld: Locator }> {
-  const meld = getTableMelds(page).getByRole('button', { disabled: false }).first();
-  await pressIfEnabled(page, 'إلغاء الاختيار');
-  for (const card of await getOwnCards(page).all()) {
-    await selectCard(card);
-    await expect(getButton(page, 'ارمِ الورقة')).toBeVisible();
-    if (await meld.isVisible()) {
-      return { card, meld };
-    }
-    await getButton(page, 'إلغاء الاختيار').click();
-  }
-  throw new Error('no card of the hand fits a table meld');
-}
-
 /** Makes the player's next move: takes or draws a card, melds if the sorted hand allows it, or discards. */
 async function playMove(page: Page): Promise<void> {
   for (const name of ['نزول', /^خذ من النار/, 'اسحب من الكومة', 'ارمِ الورقة']) {
