@@ -22,10 +22,9 @@ async function pressControl(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-async function expectMove({ server }: RenderedScreen, move: HandMove): Promise<void> {
-  await waitFor(() =>
-    expect(server.realtime.getCommands('table.move')).toMatchObject([{ payload: { move } }]),
-  );
+async function getSentMove({ server }: RenderedScreen): Promise<HandMove> {
+  await waitFor(() => expect(server.realtime.getCommands('table.move')).toHaveLength(1));
+  return (server.realtime.getCommands('table.move')[0]?.payload as { move: HandMove }).move;
 }
 
 test('shows the running total against the threshold', async () => {
@@ -39,7 +38,7 @@ test('lays the arranged groups as one opening', async () => {
 
   await pressControl('نزول');
 
-  await expectMove(rendered, { type: 'meld', melds: bestMelds });
+  expect(await getSentMove(rendered)).toEqual({ type: 'meld', melds: bestMelds });
 });
 
 test('offers no opening below the threshold', async () => {
@@ -71,7 +70,7 @@ test('sends the taken discard together with its melds', async () => {
   await pressControl(/خذ من النار/);
   await pressControl('نزول');
 
-  await expectMove(rendered, { type: 'meld', melds: bestMelds });
+  expect(await getSentMove(rendered)).toEqual({ type: 'meld', melds: bestMelds });
 });
 
 test('puts a taken discard back without sending a move', async () => {
@@ -90,7 +89,7 @@ test('discards the selected card', async () => {
   await pressControl(/شايب/);
   await pressControl('ارمِ الورقة');
 
-  await expectMove(rendered, { type: 'discard', card: 'KH:0' });
+  expect(await getSentMove(rendered)).toEqual({ type: 'discard', card: 'KH:0' });
 });
 
 test('asks which end of a run takes a joker', async () => {
@@ -107,5 +106,5 @@ test('asks which end of a run takes a joker', async () => {
   await pressControl(/^مجموعة/);
   await pressControl('قبل أصغر ورقة');
 
-  await expectMove(rendered, low);
+  expect(await getSentMove(rendered)).toEqual(low);
 });
