@@ -16,6 +16,7 @@ import { createFakeNetwork } from './fakeNetwork';
 import { createFakePermissions } from './fakePermissions';
 import { createFakePush } from './fakePush';
 import { createFakeRealtimeMedia } from './fakeRealtimeMedia';
+import { fakeScreenLock } from './fakeScreenLock';
 import { createFakeShare } from './fakeShare';
 import { createFakeSound } from './fakeSound';
 import { createFakeKeychain, createFakeStorage } from './fakeStorage';
@@ -60,6 +61,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     permissions: createFakePermissions(),
     push: createFakePush(),
     realtimeMedia: createFakeRealtimeMedia(),
+    screenLock: fakeScreenLock,
     share: createFakeShare(),
     sound: createFakeSound(),
     storage: createFakeStorage(),

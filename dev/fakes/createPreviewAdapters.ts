@@ -20,6 +20,7 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
 import { createFakePermissions } from './fakePermissions';
 import { createFakePush } from './fakePush';
+import { fakeScreenLock } from './fakeScreenLock';
 import { createFakeShare } from './fakeShare';
 import { createFakeSound } from './fakeSound';
 import type { PreviewDevice, PreviewLaunchOptions } from './previewDevice';
@@ -56,6 +57,7 @@ export function createPreviewAdapters(config: AppConfig): Adapters {
     mediaPicker: browserMediaPicker,
     network: browserNetwork,
     realtimeMedia: browserRealtimeMedia,
+    screenLock: fakeScreenLock,
     storage: createBrowserStorage('storage'),
     transport: systemTransport,
   };

@@ -19,6 +19,7 @@ import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { PushService } from './push';
 import type { RealtimeMedia } from './realtimeMedia';
+import type { ScreenLock } from './screenLock';
 import type { Sharing } from './share';
 import type { SoundPlayer } from './sound';
 import type { KeyValueStorage } from './storage';
@@ -45,6 +46,7 @@ export interface Adapters {
   permissions: Permissions;
   push: PushService;
   realtimeMedia: RealtimeMedia;
+  screenLock: ScreenLock;
   share: Sharing;
   sound: SoundPlayer;
   storage: KeyValueStorage;

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useKeepAwake } from '../../../services/native/useKeepAwake';
 import { useEffectOnChange } from '../useGameEffects';
 import { getMatchOutcome, MatchResult } from './MatchResult';
 import { PlayerBar } from './PlayerBar';
@@ -16,6 +17,7 @@ interface TableFrameProps extends TableScaffoldProps {
 export function TableFrame({ hint, actions, children, ...scaffoldProps }: TableFrameProps): ReactElement {
   const { state } = useTable();
   const isFinished = state.table.status === 'finished';
+  useKeepAwake();
   useEffectOnChange('turn', state.turn?.seat === state.ownSeat ? state.turn.number : null);
   useEffectOnChange(getMatchOutcome(state) === 'lost' ? 'loss' : 'win', isFinished ? state.matchIndex : null);
   return (

@@ -8,6 +8,7 @@ import { GiftOverlay } from '../../../components/gifts/GiftOverlay';
 import { GiftTray } from '../../../components/gifts/GiftTray';
 import { Screen } from '../../../components/ui/Screen';
 import type { Schemas } from '../../../services/api/types';
+import { useKeepAwake } from '../../../services/native/useKeepAwake';
 import { useMediaState } from '../../../services/media/useMediaSession';
 import { spacing } from '../../../theme/tokens';
 import { SupportersSheet } from '../supporters/SupportersSheet';
@@ -32,6 +33,7 @@ export function OpenStream({ session }: { session: LiveSession }): ReactElement 
   const { height } = useWindowDimensions();
   const stream = useStore(store, (state) => state.stream);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  useKeepAwake();
   const [selection, setSelection] = useState<AuthorSelection | null>(null);
   const selectAuthor = useCallback(
     (author: Schemas['Member'], messageId?: string) => setSelection({ author, messageId, isVisible: true }),

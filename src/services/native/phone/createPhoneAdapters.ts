@@ -21,6 +21,7 @@ import { createNetwork } from './network';
 import { permissions } from './permissions';
 import { push } from './push';
 import { realtimeMedia } from './realtimeMedia';
+import { screenLock } from './screenLock';
 import { share } from './share';
 import { sound } from './sound';
 import storeKit from './specs/NativeStoreKit';
@@ -46,6 +47,7 @@ export function createPhoneAdapters(config: AppConfig): Adapters {
     permissions,
     push,
     realtimeMedia,
+    screenLock,
     share,
     sound,
     storage: createAsyncStorage('app'),

@@ -1,0 +1,4 @@
+export interface ScreenLock {
+  /** Stops the phone from locking itself, until the returned function is called. */
+  preventLock(): () => void;
+}
