@@ -8,7 +8,8 @@ export const ARCADE_GAMES = [
   { game: 'snake', title: 'الثعبان' },
 ] as const;
 
-const TOUCH_ORIGIN = { x: PHONE_VIEWPORT.width / 2, y: PHONE_VIEWPORT.height - 250 };
+/** Above the buttons of the game-over card, which can appear during a drag. */
+const TOUCH_ORIGIN = { x: PHONE_VIEWPORT.width / 2, y: 300 };
 const DRAG_DISTANCE = 120;
 
 /** Goes from the games hub through the first-play hint into a run. */

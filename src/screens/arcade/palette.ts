@@ -7,7 +7,6 @@ export const arenaPalette = {
   outside: 'rgba(5, 12, 10, 0.8)',
   wall: gold[600],
   panel: 'rgba(10, 23, 20, 0.82)',
-  glow: 'rgba(229, 199, 106, 0.12)',
   ivory: darkColors.text,
   ink: green[950],
   date: '#B9582A',

@@ -17,6 +17,14 @@ const TILE_SIZE = 56;
 const FLOOR_PARALLAX = 0.7;
 const LABEL_WIDTH = 140;
 const LABEL_OFFSET = 36;
+const FOOD_LAYERS = [
+  { name: 'dates', color: arenaPalette.date },
+  { name: 'ivoryFood', color: arenaPalette.ivory },
+  { name: 'goldFood', color: arenaPalette.gold },
+  { name: 'mintFood', color: arenaPalette.mint },
+] as const;
+/** A translucent stroke gives food its glow without more path data. */
+const GLOW = { strokeWidth: 9, strokeOpacity: 0.14 };
 
 interface ArenaViewProps {
   scene: SharedValue<Scene>;
@@ -37,17 +45,14 @@ export function ArenaView({ scene, viewport }: ArenaViewProps): ReactElement {
           stroke={arenaPalette.wall}
           strokeWidth={4}
         />
-        <ScenePath scene={scene} source="glow" fill={arenaPalette.glow} />
-        <ScenePath scene={scene} source="dates" fill={arenaPalette.date} />
-        <ScenePath scene={scene} source="ivoryFood" fill={arenaPalette.ivory} />
-        <ScenePath scene={scene} source="goldFood" fill={arenaPalette.gold} />
-        <ScenePath scene={scene} source="mintFood" fill={arenaPalette.mint} />
+        {FOOD_LAYERS.map(({ name, color }) => (
+          <ScenePath key={name} scene={scene} source={name} fill={color} stroke={color} {...GLOW} />
+        ))}
         <ScenePath scene={scene} source="tongues" fill="none" stroke={arenaPalette.tongue} strokeWidth={2} />
         {ACTOR_STYLES.map(({ fill, stroke }, index) => (
           <ScenePath key={fill} scene={scene} source={index} fill={fill} stroke={stroke} strokeWidth={2.5} />
         ))}
         <ScenePath scene={scene} source="patterns" fill={arenaPalette.pattern} />
-        <ScenePath scene={scene} source="highlights" fill={arenaPalette.ivory} />
         <ScenePath scene={scene} source="whites" fill="white" />
         <ScenePath scene={scene} source="pupils" fill={arenaPalette.ink} />
       </Svg>

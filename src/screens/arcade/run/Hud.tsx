@@ -1,20 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Svg } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { createStyles } from '../../../theme/createStyles';
 import { formatNumber } from '../../../utils/numbers';
 import { TableText } from '../../games/table/TableLabel';
-import { useEffectOnChange, useGameSettings } from '../../games/useGameEffects';
+import { useGameSettings, usePlayEffect, type GameEffect } from '../../games/useGameEffects';
 import { PLAYER_INDEX } from '../engine/arena';
+import type { RankingRow } from '../engine/run';
 import { arenaPalette } from '../palette';
-import { MINIMAP_SIZE } from '../scene/scene';
-import { ScenePath } from './ScenePath';
+import { MINIMAP_SIZE } from '../scene/minimap';
 import { useActorName } from './useActorName';
-import { useSharedState, type GameLoop } from './useGameLoop';
+import type { GameLoop, HudState } from './useGameLoop';
+
+/** Mirrors the HUD's shared value in React state, so that only the calling component renders. */
+function useHudState({ hud, initialHudState }: GameLoop): HudState {
+  const [state, setState] = useState(initialHudState);
+  useAnimatedReaction(
+    () => hud.get(),
+    (current) => scheduleOnRN(setState, current),
+  );
+  return state;
+}
+
+/** Plays `effect` whenever `count` rises, without a render. */
+function useEffectOnIncrease(effect: GameEffect, count: SharedValue<number>): void {
+  const playEffect = usePlayEffect();
+  useAnimatedReaction(
+    () => count.get(),
+    (current, previous) => {
+      if (previous !== null && current > previous) {
+        scheduleOnRN(playEffect, effect);
+      }
+    },
+  );
+}
 
 /** The buttons, score, minimap and live ranking above the arena. */
 export function Hud({ loop, onPause }: { loop: GameLoop; onPause: () => void }): ReactElement {
@@ -22,6 +47,8 @@ export function Hud({ loop, onPause }: { loop: GameLoop; onPause: () => void }):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isSoundEnabled, toggleSound } = useGameSettings();
+  useEffectOnIncrease('eat', loop.mealCount);
+  useEffectOnIncrease('defeat', loop.defeatCount);
   return (
     <View style={[styles.hud, { top: insets.top + 6 }]}>
       <View style={styles.header}>
@@ -34,27 +61,32 @@ export function Hud({ loop, onPause }: { loop: GameLoop; onPause: () => void }):
           onPress={toggleSound}
         />
       </View>
-      <View style={styles.panels}>
-        <View style={styles.panel}>
-          <Svg width={MINIMAP_SIZE} height={MINIMAP_SIZE}>
-            <ScenePath scene={loop.scene} source="minimapView" fill="none" stroke={arenaPalette.wall} />
-            <ScenePath scene={loop.scene} source="minimapBots" fill={arenaPalette.mint} />
-            <ScenePath scene={loop.scene} source="minimapPlayer" fill={arenaPalette.gold} />
-          </Svg>
-        </View>
-        <Ranking loop={loop} />
-      </View>
+      <Panels loop={loop} />
     </View>
   );
 }
 
-/** Shows the score, and plays the effects of what raised it. */
+function Panels({ loop }: { loop: GameLoop }): ReactElement {
+  const styles = useStyles();
+  const { minimap, ranking } = useHudState(loop);
+  return (
+    <View style={styles.panels}>
+      <View style={styles.panel}>
+        <Svg width={MINIMAP_SIZE} height={MINIMAP_SIZE}>
+          <Path d={minimap.view} fill="none" stroke={arenaPalette.wall} />
+          <Path d={minimap.bots} fill={arenaPalette.mint} />
+          <Path d={minimap.player} fill={arenaPalette.gold} />
+        </Svg>
+      </View>
+      <Ranking rows={ranking} />
+    </View>
+  );
+}
+
 function Score({ loop }: { loop: GameLoop }): ReactElement {
+  const { score } = useHudState(loop);
   const { t } = useTranslation('arcade');
   const styles = useStyles();
-  const score = useSharedState(loop.score, 0);
-  useEffectOnChange('eat', useSharedState(loop.mealCount, 0));
-  useEffectOnChange('defeat', useSharedState(loop.defeatCount, 0));
   return (
     <View style={styles.score}>
       <TableText variant="bodySmall" color="textSecondary">
@@ -67,11 +99,10 @@ function Score({ loop }: { loop: GameLoop }): ReactElement {
   );
 }
 
-function Ranking({ loop }: { loop: GameLoop }): ReactElement {
+function Ranking({ rows }: { rows: RankingRow[] }): ReactElement {
   const { t } = useTranslation('arcade');
   const styles = useStyles();
   const getActorName = useActorName();
-  const rows = useSharedState(loop.ranking, []);
   return (
     <View style={[styles.panel, styles.ranking]}>
       <View style={styles.row}>

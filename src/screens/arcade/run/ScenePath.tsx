@@ -6,7 +6,10 @@ import type { LayerName, Scene } from '../scene/scene';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EMPTY_PATH = 'M0 0';
 
-interface ScenePathProps extends Pick<PathProps, 'fill' | 'fillRule' | 'stroke' | 'strokeWidth'> {
+interface ScenePathProps extends Pick<
+  PathProps,
+  'fill' | 'fillRule' | 'stroke' | 'strokeOpacity' | 'strokeWidth'
+> {
   scene: SharedValue<Scene>;
   /** A layer's name, or the index of the actor whose body to draw. */
   source: LayerName | number;

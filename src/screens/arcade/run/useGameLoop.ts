@@ -1,20 +1,32 @@
 import { useEffect, useState } from 'react';
-import {
-  useAnimatedReaction,
-  useFrameCallback,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { createArena, PLAYER_INDEX, STEPS_PER_SECOND, type Arena, type Point } from '../engine/arena';
 import { getRanking, getRunResult, splitIntoSteps, type RankingRow, type RunResult } from '../engine/run';
 import { arcadeGames, type ArcadeGame } from '../games';
-import type { Viewport } from '../scene/camera';
+import type { Camera, Viewport } from '../scene/camera';
+import { drawMinimap, type Minimap } from '../scene/minimap';
 import { drawScene, type Scene } from '../scene/scene';
 
-/** Text is rendered by React, so its values are sampled less often than frames. */
-const PROGRESS_INTERVAL_STEPS = 12;
-const RANKING_INTERVAL_STEPS = STEPS_PER_SECOND;
+/** The HUD is rendered by React, so its values are sampled less often than frames. */
+const HUD_INTERVAL_STEPS = STEPS_PER_SECOND / 2;
+/** Meals within one interval share a sound. */
+const EFFECT_INTERVAL_STEPS = 6;
+
+export interface HudState {
+  score: number;
+  ranking: RankingRow[];
+  minimap: Minimap;
+}
+
+function getHudState(arena: Arena, camera: Camera): HudState {
+  'worklet';
+  return {
+    score: arena.actors[PLAYER_INDEX].score,
+    ranking: getRanking(arena),
+    minimap: drawMinimap(arena, camera),
+  };
+}
 
 /** The values that the UI thread shares with the views and gestures of a run. */
 export interface GameLoop {
@@ -22,10 +34,10 @@ export interface GameLoop {
   isBoosting: SharedValue<boolean>;
   scene: SharedValue<Scene>;
   boostEnergy: SharedValue<number>;
-  score: SharedValue<number>;
   mealCount: SharedValue<number>;
   defeatCount: SharedValue<number>;
-  ranking: SharedValue<RankingRow[]>;
+  hud: SharedValue<HudState>;
+  initialHudState: HudState;
   /** Calls `onEnd` with the result so far. */
   endRun: () => void;
 }
@@ -45,24 +57,24 @@ export function useGameLoop({ game, viewport, isRunning, onEnd }: GameLoopOption
   const remainderMs = useSharedValue(0);
   const direction = useSharedValue<Point>({ x: 0, y: 0 });
   const isBoosting = useSharedValue(false);
-  const scene = useSharedValue(drawScene(initialArena, renderer, viewport));
+  const [initialScene] = useState(() => drawScene(initialArena, renderer, viewport));
+  const scene = useSharedValue(initialScene);
   const boostEnergy = useSharedValue(1);
-  const score = useSharedValue(0);
   const mealCount = useSharedValue(0);
   const defeatCount = useSharedValue(0);
-  const ranking = useSharedValue(getRanking(initialArena));
+  const initialHudState = getHudState(initialArena, initialScene.camera);
+  const hud = useSharedValue(initialHudState);
 
   const advanceArena = (state: Arena): void => {
     'worklet';
     stepArena(state, { direction: direction.get(), isBoosting: isBoosting.get() });
     const player = state.actors[PLAYER_INDEX];
-    if (state.stepCount % PROGRESS_INTERVAL_STEPS === 0 || player.elimination) {
-      score.set(player.score);
+    if (state.stepCount % EFFECT_INTERVAL_STEPS === 0) {
       mealCount.set(player.mealCount);
       defeatCount.set(player.defeatCount);
     }
-    if (state.stepCount % RANKING_INTERVAL_STEPS === 0 || player.elimination) {
-      ranking.set(getRanking(state));
+    if (state.stepCount % HUD_INTERVAL_STEPS === 0 || player.elimination) {
+      hud.set(getHudState(state, scene.get().camera));
     }
     if (player.elimination) {
       scheduleOnRN(onEnd, getRunResult(state));
@@ -93,15 +105,5 @@ export function useGameLoop({ game, viewport, isRunning, onEnd }: GameLoopOption
       scheduleOnRN(onEnd, getRunResult(arena.get()));
     });
 
-  return { direction, isBoosting, scene, boostEnergy, score, mealCount, defeatCount, ranking, endRun };
-}
-
-/** Mirrors a shared value in React state, so that only the calling component renders when it changes. */
-export function useSharedState<Value>(sharedValue: SharedValue<Value>, initialValue: Value): Value {
-  const [value, setValue] = useState(initialValue);
-  useAnimatedReaction(
-    () => sharedValue.get(),
-    (current) => scheduleOnRN(setValue, current),
-  );
-  return value;
+  return { direction, isBoosting, scene, boostEnergy, mealCount, defeatCount, hud, initialHudState, endRun };
 }

@@ -10,17 +10,16 @@ import { drawCircle, drawDiamond, drawEyes } from './shapes';
 const DIAMOND_ANGLES = [-1, -0.5, 0, 0.5, 1].map((angle) => Math.PI + angle);
 
 export function drawCell(cell: Actor, camera: Camera, layers: Layers): string {
-  if (!isInView(camera, cell, getCellRadius(cell) * 1.2)) {
+  if (!isInView(camera, cell, getCellRadius(cell))) {
     return '';
   }
   const centre = projectPoint(camera, cell);
   const radius = getCellRadius(cell) * camera.zoom;
-  layers.glow += drawCircle(centre, radius * 1.2);
   for (const angle of DIAMOND_ANGLES) {
     const heading = cell.heading + angle;
     const diamondCentre = offsetPoint(centre, heading, radius * 0.66);
     layers.patterns += drawDiamond(diamondCentre, heading, radius * 0.17);
-    layers.highlights += drawDiamond(diamondCentre, heading, radius * 0.06);
+    layers.whites += drawDiamond(diamondCentre, heading, radius * 0.06);
   }
   const eyes = drawEyes(
     offsetPoint(centre, cell.heading, radius * 0.1),

@@ -40,7 +40,7 @@ export function drawSnake(snake: Actor, camera: Camera, layers: Layers): string 
     rightEdge.push(formatPoint(offsetPoint(centre, heading + Math.PI / 2, segmentRadius)));
     if (index > 1 && index % 2 === 0 && isInView(camera, segment, margin)) {
       layers.patterns += drawDiamond(centre, heading, segmentRadius * 0.66);
-      layers.highlights += drawDiamond(centre, heading, segmentRadius * 0.24);
+      layers.whites += drawDiamond(centre, heading, segmentRadius * 0.24);
     }
   });
   const head = projectPoint(camera, snake);

@@ -4,23 +4,11 @@ import { ARENA_SIZE, PLAYER_INDEX, type Actor, type Arena, type Food, type Point
 import { createCamera, isInView, projectPoint, type Camera, type Viewport } from './camera';
 import { drawCircle, drawRectangle, formatPoint } from './shapes';
 
-export const MINIMAP_SIZE = 72;
 const MAX_FOOD_RADIUS = 24;
 const PELLET_LAYERS = ['ivoryFood', 'goldFood', 'mintFood'] as const;
 
 export type LayerName =
-  | 'wall'
-  | 'glow'
-  | 'dates'
-  | (typeof PELLET_LAYERS)[number]
-  | 'tongues'
-  | 'patterns'
-  | 'highlights'
-  | 'whites'
-  | 'pupils'
-  | 'minimapView'
-  | 'minimapBots'
-  | 'minimapPlayer';
+  'wall' | 'dates' | (typeof PELLET_LAYERS)[number] | 'tongues' | 'patterns' | 'whites' | 'pupils';
 
 /** SVG path data by layer. Each layer is one element, whatever the number of shapes in it. */
 export type Layers = Record<LayerName, string>;
@@ -47,15 +35,12 @@ function drawFood(food: Food, index: number, camera: Camera, layers: Layers): vo
   const moveTo = (x: number, y: number): string => `M${formatPoint({ x: centre.x + x, y: centre.y + y })}`;
   if (food.kind === 'pellet') {
     const radius = (3 + (index % 5) / 2) * Math.sqrt(camera.zoom);
-    layers.glow += drawCircle(centre, radius * 2);
     layers[PELLET_LAYERS[index % PELLET_LAYERS.length] ?? 'ivoryFood'] += drawCircle(centre, radius);
   } else if (food.kind === 'date') {
-    layers.glow += drawCircle(centre, 15);
     layers.dates += `${moveTo(-7, 7)}a10 6.5 -45 1 0 14 -14a10 6.5 -45 1 0 -14 14`;
     layers.goldFood += `${moveTo(5, -8)}l3 -1l1 1l-1 3z`;
   } else {
     // A cup with a band, a saucer and two wisps of steam.
-    layers.glow += drawCircle(centre, MAX_FOOD_RADIUS);
     layers.ivoryFood += `${moveTo(-13, -6)}h26q-2 15 -9 17h-8q-7 -2 -9 -17z`;
     layers.ivoryFood += `${moveTo(-3, -10)}q-4 -4 0 -9q-1 5 0 9m6 0q-4 -4 0 -9q-1 5 0 9`;
     layers.goldFood += `${moveTo(-13, -8)}h26v3h-26zm3 19h20l-3 3h-14z`;
@@ -76,44 +61,19 @@ function drawWall(camera: Camera): string {
   );
 }
 
-function drawMinimap(
-  arena: Arena,
-  camera: Camera,
-): Pick<Layers, 'minimapView' | 'minimapBots' | 'minimapPlayer'> {
-  // Whole numbers, so that the minimap is redrawn only when something moves by a point.
-  const scalePoint = ({ x, y }: Point): Point => ({
-    x: Math.round((x / ARENA_SIZE) * MINIMAP_SIZE),
-    y: Math.round((y / ARENA_SIZE) * MINIMAP_SIZE),
-  });
-  const centre = scalePoint(camera);
-  const extent = scalePoint({ x: camera.width / camera.zoom / 2, y: camera.height / camera.zoom / 2 });
-  const bots = arena.actors.filter((actor, index) => index !== PLAYER_INDEX && !actor.elimination);
-  return {
-    minimapView: drawRectangle(
-      { x: centre.x - extent.x, y: centre.y - extent.y },
-      { x: centre.x + extent.x, y: centre.y + extent.y },
-    ),
-    minimapBots: bots.map((bot) => drawCircle(scalePoint(bot), 2)).join(''),
-    minimapPlayer: drawCircle(centre, 3),
-  };
-}
-
 export function drawScene(arena: Arena, renderer: ActorRenderer, viewport: Viewport): Scene {
   const player = arena.actors[PLAYER_INDEX];
   const camera = createCamera(viewport, player, renderer.getRadius(player), renderer.fullZoomRadius);
   const layers: Layers = {
     wall: drawWall(camera),
-    glow: '',
     dates: '',
     ivoryFood: '',
     goldFood: '',
     mintFood: '',
     tongues: '',
     patterns: '',
-    highlights: '',
     whites: '',
     pupils: '',
-    ...drawMinimap(arena, camera),
   };
   arena.food.forEach((food, index) => {
     if (isInView(camera, food, MAX_FOOD_RADIUS / camera.zoom)) {
