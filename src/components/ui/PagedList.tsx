@@ -19,7 +19,13 @@ export interface PagedQueryState<Item> extends QueryState<Item[]> {
 
 type ListProps<Item> = Pick<
   FlatListProps<Item>,
-  'onScrollToIndexFailed' | 'numColumns' | 'columnWrapperStyle' | 'contentContainerStyle' | 'style'
+  | 'onScrollToIndexFailed'
+  | 'onContentSizeChange'
+  | 'onScrollBeginDrag'
+  | 'numColumns'
+  | 'columnWrapperStyle'
+  | 'contentContainerStyle'
+  | 'style'
 >;
 
 interface PagedListProps<Item> extends ListProps<Item> {

@@ -5,6 +5,8 @@ import type { Reply } from '../topic';
 import { useReplies, type ThreadAnchor } from './queries';
 
 const SCROLL_DELAY_MS = 100;
+/** Rows render in batches, and each batch can move the reply that the list has just scrolled to. */
+const LAYOUT_DURATION_MS = 3000;
 
 interface ThreadPosition {
   replies: CursorList<Reply>;
@@ -16,7 +18,10 @@ interface ThreadPosition {
   showNewReply: (replyId: string) => void;
   showFirstPage: () => void;
   showLastPage: () => void;
-  listProps: { ref: RefObject<FlatList<Reply> | null> } & Pick<FlatListProps<Reply>, 'onScrollToIndexFailed'>;
+  listProps: { ref: RefObject<FlatList<Reply> | null> } & Pick<
+    FlatListProps<Reply>,
+    'onScrollToIndexFailed' | 'onContentSizeChange' | 'onScrollBeginDrag'
+  >;
 }
 
 /** Decides which pages of a thread are loaded, and scrolls its list to the requested reply. */
@@ -26,6 +31,7 @@ export function useThreadPosition(topicId: string, initialReplyId: string | unde
   // Each request is a new object, so that asking for the same reply scrolls again.
   const [focus, setFocus] = useState(anchor);
   const scrolledFocus = useRef<ThreadAnchor | null>(null);
+  const layoutEndsAtMs = useRef(0);
   const replies = useReplies(topicId, anchor);
   const items = replies.data ?? [];
   const focusIndex = focus.isLastPage
@@ -39,11 +45,13 @@ export function useThreadPosition(topicId: string, initialReplyId: string | unde
     // The delay lets the list measure the rows that it has just rendered.
     const timer = setTimeout(() => {
       scrolledFocus.current = focus;
+      layoutEndsAtMs.current = Date.now() + LAYOUT_DURATION_MS;
       listRef.current?.scrollToIndex({ index: focusIndex, viewPosition: 0.3 });
     }, SCROLL_DELAY_MS);
     return () => clearTimeout(timer);
   }, [focus, focusIndex]);
 
+  const repeatScroll = (): void => setFocus((current) => ({ ...current }));
   const openAnchor = (newAnchor: ThreadAnchor): void => {
     setAnchor(newAnchor);
     setFocus({ ...newAnchor });
@@ -62,7 +70,15 @@ export function useThreadPosition(topicId: string, initialReplyId: string | unde
       // The row is not rendered yet. Scrolling towards it renders it, and the new request tries again.
       onScrollToIndexFailed: () => {
         listRef.current?.scrollToEnd({ animated: false });
-        setFocus((current) => ({ ...current }));
+        repeatScroll();
+      },
+      onContentSizeChange: () => {
+        if (Date.now() < layoutEndsAtMs.current) {
+          repeatScroll();
+        }
+      },
+      onScrollBeginDrag: () => {
+        layoutEndsAtMs.current = 0;
       },
     },
   };
