@@ -11,13 +11,14 @@ import (
 
 const (
 	// CopyCount is the number of physical cards of each face, the joker included.
-	CopyCount = 2
-	// lowAce is the rank of an ace that precedes the 2 in a run.
-	lowAce       playingcard.Rank = 1
-	aceValue                      = 11
-	courtValue                    = 10
-	jokerPenalty                  = 15
+	CopyCount    = 2
+	aceValue     = 11
+	courtValue   = 10
+	jokerPenalty = 15
 )
+
+// lowAce is the rank of an ace that precedes the 2 in a run.
+const lowAce playingcard.Rank = 1
 
 // Face is what is printed on a card.
 type Face = playingcard.Card
