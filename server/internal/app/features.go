@@ -53,7 +53,7 @@ type Adapters struct {
 	LiveKit rtc.Config
 }
 
-// Accounts and the other aliases give each embedded service its own field name.
+// The aliases give each embedded service its own field name.
 type (
 	Accounts   = account.Service
 	Arcade     = arcade.Service
