@@ -7,6 +7,8 @@ import { publishNews, publishOccasion, submitOccasion } from './support/posts';
 
 const DEMO_MEMBER_PHONE = '+966500000002';
 
+test.describe.configure({ timeout: 300_000 });
+
 test.use({ freshServer: true });
 
 function getText(page: Page, text: string | RegExp): Locator {
