@@ -41,6 +41,7 @@ export function MatchResult(): ReactElement {
         <TableText
           role="alert"
           variant="headline"
+          numberOfLines={2}
           color={outcome === 'won' ? 'goldText' : 'text'}
           style={styles.fill}
         >
