@@ -17,8 +17,10 @@ import (
 func (s *Service) ListOpenTables(ctx context.Context, request api.ListOpenTablesRequestObject) (api.ListOpenTablesResponseObject, error) {
 	getKey := func(t *table) page.TimeKey { return page.TimeKey{Time: t.createdAt, ID: t.id} }
 	result, err := page.Load(request.Params.Cursor, page.NewestFirst, getKey, func(key page.TimeKey) ([]*table, error) {
-		return selectTables(ctx, s.DB, `
-			status = 'waiting' AND visibility = 'public' AND (created_at, id) < ($2, $3) AND $1 <> ALL (removed_user_ids)
+		// Sorting before the seats are checked lets a page stop early.
+		const openTables = `(SELECT * FROM game_tables WHERE status = 'waiting' AND visibility = 'public' ORDER BY created_at DESC, id DESC OFFSET 0)`
+		return selectTables(ctx, s.DB, openTables, `
+			(created_at, id) < ($2, $3) AND $1 <> ALL (removed_user_ids)
 			AND (SELECT bool_or(user_id IS NULL AND NOT is_bot) AND bool_and(user_id IS DISTINCT FROM $1)
 				FROM game_seats WHERE table_id = t.id)
 			AND NOT `+hasHiddenMember("t.id", "$1")+`

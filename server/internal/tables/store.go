@@ -15,11 +15,11 @@ import (
 )
 
 // selectTables returns the tables, aliased t, that clauses select, with their seats.
-func selectTables(ctx context.Context, q database.Querier, clauses string, args ...any) ([]*table, error) {
+func selectTables(ctx context.Context, q database.Querier, source, clauses string, args ...any) ([]*table, error) {
 	tables, err := database.QueryRows(ctx, q, scanTable, `
 		SELECT id, game, host_id, invite_code, visibility, status, bot_level, removed_user_ids, score, winner_seats,
 			version, match_index, move_count, match_state, turn_starts_at, moved_at, created_at
-		FROM game_tables t WHERE invite_code IS NOT NULL AND `+clauses, args...)
+		FROM `+source+` t WHERE invite_code IS NOT NULL AND `+clauses, args...)
 	if err != nil || len(tables) == 0 {
 		return tables, err
 	}
@@ -27,7 +27,7 @@ func selectTables(ctx context.Context, q database.Querier, clauses string, args 
 }
 
 func selectTable(ctx context.Context, q database.Querier, clauses string, key any) (*table, error) {
-	tables, err := selectTables(ctx, q, clauses, key)
+	tables, err := selectTables(ctx, q, "game_tables", clauses, key)
 	if err != nil {
 		return nil, err
 	}
