@@ -81,7 +81,8 @@ func (s *Service) ListRooms(ctx context.Context, request api.ListRoomsRequestObj
 		return database.QueryRows(ctx, s.DB, s.scanRoom, selectOpenRoomsSQL+` AND `+scope+`
 			AND ($2::text IS NULL OR r.mode = $2) AND (r.created_at, r.id) < ($3, $4)
 			ORDER BY r.created_at DESC, r.id DESC LIMIT $5`,
-			session.GetUserID(ctx), request.Params.Mode, key.Time, key.ID, page.QueryLimit)
+			// A generic plan knows neither the limit nor the mode, and reads every open room.
+			pgx.QueryExecModeCacheDescribe, session.GetUserID(ctx), request.Params.Mode, key.Time, key.ID, page.QueryLimit)
 	})
 	return api.ListRooms200JSONResponse(result), err
 }
