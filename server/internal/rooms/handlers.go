@@ -29,22 +29,14 @@ const (
 var createLimit = ratelimit.Rule{Name: "room-create", MaxCount: 30, Window: time.Hour}
 
 // selectRoomsSQL selects the rooms r that the viewer $1 may see, for scanRoom.
-var selectRoomsSQL = selectRoomsFrom("voice_rooms")
-
-// selectOpenRoomsSQL sorts before it filters, so that a page stops early. The planner would otherwise
-// expect few rooms to pass the access check, and run it for all of them.
-var selectOpenRoomsSQL = selectRoomsFrom(`(SELECT * FROM voice_rooms WHERE status = 'open' ORDER BY created_at DESC, id DESC OFFSET 0)`)
-
-func selectRoomsFrom(source string) string {
-	return `
+var selectRoomsSQL = `
 	SELECT r.id, ` + member.Select("o") + `, r.name, r.visibility, r.seat_count, r.background, r.sound_pack, r.mode,
 		r.subject, r.status, r.listener_count, r.created_at,
 		CASE WHEN r.visibility = 'public' OR r.owner_id = $1 OR $1 = ANY(r.moderator_ids) THEN r.invite_code END,
 		ARRAY(SELECT ` + member.Select("u") + ` FROM room_seats s JOIN users u ON u.id = s.user_id
 			WHERE s.room_id = r.id AND ` + member.IsVisible("u", "$1") + ` ORDER BY s.seat_index)
-	FROM ` + source + ` r JOIN users o ON o.id = r.owner_id
+	FROM voice_rooms r JOIN users o ON o.id = r.owner_id
 	WHERE ` + selectRefusal("$1") + ` IS NULL`
-}
 
 func (s *Service) scanRoom(row pgx.CollectableRow) (api.Room, error) {
 	var found api.Room
@@ -78,11 +70,10 @@ func (s *Service) ListRooms(ctx context.Context, request api.ListRoomsRequestObj
 	}
 	getKey := func(found api.Room) page.TimeKey { return page.TimeKey{Time: found.CreatedAt, ID: found.ID} }
 	result, err := page.Load(request.Params.Cursor, page.NewestFirst, getKey, func(key page.TimeKey) ([]api.Room, error) {
-		return database.QueryRows(ctx, s.DB, s.scanRoom, selectOpenRoomsSQL+` AND `+scope+`
+		return database.QueryRows(ctx, s.DB, s.scanRoom, selectRoomsSQL+` AND r.status = 'open' AND `+scope+`
 			AND ($2::text IS NULL OR r.mode = $2) AND (r.created_at, r.id) < ($3, $4)
 			ORDER BY r.created_at DESC, r.id DESC LIMIT $5`,
-			// A generic plan knows neither the limit nor the mode, and reads every open room.
-			pgx.QueryExecModeCacheDescribe, session.GetUserID(ctx), request.Params.Mode, key.Time, key.ID, page.QueryLimit)
+			session.GetUserID(ctx), request.Params.Mode, key.Time, key.ID, page.QueryLimit)
 	})
 	return api.ListRooms200JSONResponse(result), err
 }
